@@ -1,0 +1,6 @@
+module.exports = {
+  ...require('./limits'),
+  ...require('./events'),
+  ...require('./text'),
+  ...require('./invitationCode'),
+};

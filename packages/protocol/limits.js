@@ -1,0 +1,25 @@
+const KIB = 1024;
+
+const CANVAS_SIZE = 2048;
+
+const LIMITS = {
+  minBrushSize: 1,
+  maxBrushSize: 60,
+  batchIntervalMs: 50,
+  pointsPerBatch: 100,
+  pointsPerStroke: 10_000,
+  strokesPerSession: 5000,
+  undoSteps: 200,
+  frameBytes: 512 * KIB,
+  regionBytes: 128 * KIB,
+  pairsPerUser: 20,
+  invitationCodeLength: 6,
+  invitationLifeMs: 24 * 60 * 60 * 1000,
+  signInCodeLength: 6,
+  displayNameLength: 30,
+  titleLength: 60,
+  chatLength: 500,
+  chatHistory: 100,
+};
+
+module.exports = { CANVAS_SIZE, LIMITS };

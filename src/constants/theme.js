@@ -1,0 +1,52 @@
+export const colors = {
+  page: '#f8f9fa',
+  card: '#ffffff',
+  hairline: '#e9ecef',
+  outline: '#c5ccd3',
+  desk: '#e6e9ed',
+  ink: '#2c3e50',
+  muted: '#5f6c6d',
+  disabled: '#b8c0c6',
+  onFill: '#ffffff',
+  accent: '#e74c3c',
+  selection: '#3498db',
+  // Darker twins of the two above, for text and filled buttons: they keep a contrast of 4.5.
+  accentText: '#c0392b',
+  selectionText: '#1f6fa8',
+  selectionTint: '#e3f2fd',
+  dangerTint: '#fdf0ee',
+  warningTint: '#fff3d6',
+  warningText: '#7a4b00',
+  online: '#27ae60',
+  teal: '#16a085',
+  pink: '#ff2d78',
+  sun: '#ffd93d',
+  scrim: 'rgba(0, 0, 0, 0.5)',
+};
+
+export const gradients = {
+  signIn: ['#ff4fb2', '#24d39a', '#2b4bff'],
+};
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+
+export const radii = { field: 10, card: 15, dialog: 20, pill: 999 };
+
+export const sizes = { touch: 44, icon: 24, emptyIcon: 60, form: 520 };
+
+export const type = {
+  title: { fontSize: 28, fontWeight: '700', color: colors.ink },
+  heading: { fontSize: 22, fontWeight: '700', color: colors.ink },
+  subheading: { fontSize: 18, fontWeight: '700', color: colors.ink },
+  body: { fontSize: 16, color: colors.ink },
+  label: { fontSize: 14, fontWeight: '600', color: colors.ink },
+  hint: { fontSize: 14, color: colors.muted },
+  caption: { fontSize: 12, color: colors.muted },
+};
+
+export const shadows = {
+  card: { boxShadow: '0 2px 6px rgba(0, 0, 0, 0.1)' },
+  raised: { boxShadow: '0 6px 16px rgba(0, 0, 0, 0.22)' },
+};
+
+export const pressedOpacity = 0.6;
