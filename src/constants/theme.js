@@ -32,7 +32,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radii = { field: 10, card: 15, dialog: 20, pill: 999 };
 
-export const sizes = { touch: 44, icon: 24, emptyIcon: 60, form: 520 };
+export const sizes = { touch: 44, button: 50, dialog: 420, icon: 24, emptyIcon: 60, form: 520 };
 
 export const type = {
   title: { fontSize: 28, fontWeight: '700', color: colors.ink },

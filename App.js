@@ -1,0 +1,33 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from './src/components/CrashBoundary';
+import { ToastHost } from './src/components/ToastHost';
+import { useOutbox } from './src/hooks/useOutbox';
+import { useStartUp } from './src/hooks/useStartUp';
+import { AppNavigator } from './src/navigation/AppNavigator';
+import { startCrashReports } from './src/services/crashReports';
+import { queryClient } from './src/services/queryClient';
+
+startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
+
+function ReadyApp() {
+  useOutbox();
+  return <AppNavigator />;
+}
+
+export default function App() {
+  const isReady = useStartUp();
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style="dark" />
+          <CrashBoundary recoverLabel="Start again">{isReady && <ReadyApp />}</CrashBoundary>
+          <ToastHost />
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

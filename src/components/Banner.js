@@ -1,0 +1,35 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, sizes, spacing, type } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { Button } from './Button';
+
+const TONES = {
+  info: { color: colors.selectionText, backgroundColor: colors.selectionTint },
+  warning: { color: colors.warningText, backgroundColor: colors.warningTint },
+  error: { color: colors.accentText, backgroundColor: colors.dangerTint },
+};
+
+export function Banner({ tone = 'info', icon: Icon, text, action, style }) {
+  const { color, backgroundColor } = TONES[tone];
+  useAnnouncement(text);
+  return (
+    <View role={tone === 'error' ? 'alert' : 'status'} style={[styles.banner, { backgroundColor }, style]}>
+      {Icon && <Icon size={18} color={color} style={styles.icon} />}
+      <Text style={[styles.text, { color }]}>{text}</Text>
+      {action && <Button kind="text" color={color} style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  icon: { flexShrink: 0 },
+  text: { ...type.label, flex: 1, fontWeight: '500', paddingVertical: spacing.sm },
+  action: { marginRight: -spacing.md },
+});

@@ -1,0 +1,50 @@
+import { ActivityIndicator, Pressable, StyleSheet, Text } from 'react-native';
+import { colors, pressedOpacity, radii, sizes, spacing, type } from '../constants/theme';
+
+const LABEL_COLORS = { primary: colors.onFill, secondary: colors.ink, text: colors.accentText };
+
+export function Button({
+  label,
+  onPress,
+  icon: Icon,
+  kind = 'primary',
+  color = LABEL_COLORS[kind],
+  busy = false,
+  disabled = false,
+  style,
+  ...pressableProps
+}) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={onPress}
+      style={({ pressed }) => [styles.button, styles[kind], style, (pressed || disabled) && styles.faded]}
+      {...pressableProps}
+    >
+      {busy ? <ActivityIndicator aria-hidden color={color} /> : Icon && <Icon size={20} color={color} />}
+      <Text style={[styles.label, kind === 'text' && styles.textLabel, { color }]}>{label}</Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.pill,
+  },
+  primary: { backgroundColor: colors.accentText },
+  secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline },
+  text: { minHeight: sizes.touch, paddingHorizontal: spacing.md },
+  faded: { opacity: pressedOpacity },
+  label: { ...type.body, fontWeight: '700', textAlign: 'center', flexShrink: 1 },
+  textLabel: { fontWeight: '600' },
+});

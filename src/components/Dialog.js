@@ -1,0 +1,58 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { colors, radii, shadows, sizes, spacing, type } from '../constants/theme';
+import { Button } from './Button';
+
+// Actions stack in the order given, so put the main one first and Cancel last.
+export function Dialog({ visible, title, message, onClose, actions = [], children }) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      animationType="fade"
+      aria-label={title}
+      visible={visible}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <View onAccessibilityEscape={onClose} style={styles.dialog}>
+          <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            <View style={styles.group}>
+              <Text role="heading" style={[type.heading, styles.centered]}>
+                {title}
+              </Text>
+              {Boolean(message) && <Text style={[styles.message, styles.centered]}>{message}</Text>}
+            </View>
+            {children}
+            {actions.length > 0 && (
+              <View style={styles.group}>
+                {actions.map((action) => (
+                  <Button key={action.label} {...action} />
+                ))}
+              </View>
+            )}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
+  dialog: {
+    ...shadows.raised,
+    width: '85%',
+    maxWidth: sizes.dialog,
+    maxHeight: '88%',
+    borderRadius: radii.dialog,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  body: { padding: spacing.xl, gap: spacing.lg },
+  group: { gap: spacing.sm },
+  centered: { textAlign: 'center' },
+  message: { ...type.body, color: colors.muted, lineHeight: 22 },
+});

@@ -1,0 +1,58 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CrashBoundary } from '../components/CrashBoundary';
+import { colors } from '../constants/theme';
+import ArtworkDetailScreen from '../screens/ArtworkDetailScreen';
+import InviteScreen from '../screens/InviteScreen';
+import JoinScreen from '../screens/JoinScreen';
+import SharedCanvasScreen from '../screens/SharedCanvasScreen';
+import SignInScreen from '../screens/SignInScreen';
+import SketchLibraryScreen from '../screens/SketchLibraryScreen';
+import SoloCanvasScreen from '../screens/SoloCanvasScreen';
+import { linking } from './linking';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+const theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.accentText,
+    background: colors.page,
+    card: colors.card,
+    text: colors.ink,
+    border: colors.hairline,
+  },
+};
+
+const documentTitle = { formatter: () => 'Shared Drawing' };
+
+// A line drawn from left to right is also the back-swipe.
+const CANVAS_OPTIONS = { gestureEnabled: false };
+
+const withCrashBoundary = ({ navigation, children }) => (
+  <CrashBoundary
+    recoverLabel="Back to Home"
+    onRecover={() => navigation.reset({ routes: [{ name: 'Tabs' }] })}
+  >
+    {children}
+  </CrashBoundary>
+);
+
+export function AppNavigator() {
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={documentTitle}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={withCrashBoundary}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Invite" component={InviteScreen} />
+        <Stack.Screen name="Join" component={JoinScreen} />
+        <Stack.Screen name="SketchLibrary" component={SketchLibraryScreen} />
+        <Stack.Screen name="SoloCanvas" component={SoloCanvasScreen} options={CANVAS_OPTIONS} />
+        <Stack.Screen name="SharedCanvas" component={SharedCanvasScreen} options={CANVAS_OPTIONS} />
+        <Stack.Screen name="ArtworkDetail" component={ArtworkDetailScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

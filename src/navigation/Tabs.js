@@ -1,0 +1,40 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, sizes, type } from '../constants/theme';
+import GalleryScreen from '../screens/GalleryScreen';
+import HomeScreen from '../screens/HomeScreen';
+import SettingsScreen from '../screens/SettingsScreen';
+import TogetherScreen from '../screens/TogetherScreen';
+
+const Tab = createBottomTabNavigator();
+
+const BAR_HEIGHT = 56;
+
+const tab = (name, Icon) => ({
+  tabBarAccessibilityLabel: name,
+  tabBarIcon: ({ color }) => <Icon size={sizes.icon} color={color} />,
+});
+
+export function Tabs() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accentText,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelStyle: { fontSize: type.caption.fontSize },
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+      }}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} options={tab('Home', House)} />
+      <Tab.Screen name="Together" component={TogetherScreen} options={tab('Together', Users)} />
+      <Tab.Screen name="Gallery" component={GalleryScreen} options={tab('Gallery', LayoutGrid)} />
+      <Tab.Screen name="Settings" component={SettingsScreen} options={tab('Settings', Settings)} />
+    </Tab.Navigator>
+  );
+}

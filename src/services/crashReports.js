@@ -1,0 +1,22 @@
+import * as Sentry from '@sentry/react-native';
+import { scrubReport } from './scrubReport';
+
+export function startCrashReports(dsn) {
+  if (!dsn) return;
+  Sentry.init({
+    dsn,
+    sendDefaultPii: false,
+    sendClientReports: false,
+    maxBreadcrumbs: 0,
+    enableAutoSessionTracking: false,
+    enableAutoPerformanceTracing: false,
+    enableAppHangTracking: false,
+    beforeSend: scrubReport,
+  });
+}
+
+// For faults that no screen can explain to the user. Without a DSN they reach only the console.
+export function reportError(error) {
+  console.error(error);
+  Sentry.captureException(error);
+}

@@ -1,0 +1,10 @@
+import { QueryClient } from '@tanstack/react-query';
+import './connectivity';
+
+// Calls are tried even when the phone seems offline, so that a screen gets an error to show and not an endless wait.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', refetchOnReconnect: true, retry: false },
+    mutations: { networkMode: 'always' },
+  },
+});

@@ -1,0 +1,5 @@
+export const sharedCanvasParams = (session) => ({
+  pairId: session.pairId,
+  sessionId: session.id,
+  sketchId: session.sketchId ?? undefined,
+});
