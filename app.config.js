@@ -1,0 +1,35 @@
+const { APP_SCHEME } = require('@shared-drawing/protocol');
+const { version } = require('./package.json');
+
+const APP_ID = 'app.shareddrawing';
+const { SENTRY_ORG, SENTRY_PROJECT, SENTRY_AUTH_TOKEN } = process.env;
+
+module.exports = {
+  name: 'Shared Drawing',
+  slug: 'shared-drawing',
+  version,
+  scheme: APP_SCHEME,
+  platforms: ['ios', 'android', 'web'],
+  userInterfaceStyle: 'light',
+  orientation: 'default',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: { package: APP_ID, softwareKeyboardLayoutMode: 'pan' },
+  web: { output: 'single' },
+  plugins: [
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-media-library',
+      {
+        photosPermission: false,
+        savePhotosPermission: 'Shared Drawing adds the pictures you export to your photos.',
+        granularPermissions: [],
+      },
+    ],
+    [
+      '@sentry/react-native/expo',
+      // An upload that fails would fail the whole native build.
+      { organization: SENTRY_ORG, project: SENTRY_PROJECT, disableAutoUpload: !SENTRY_AUTH_TOKEN },
+    ],
+    './plugins/withLargerAsyncStorage',
+  ],
+};
