@@ -7,7 +7,6 @@ import {
   encodeSave,
   filesOf,
   isArtworkId,
-  isDamageMark,
   isSaveName,
   numberOf,
   partName,
@@ -92,7 +91,7 @@ export function sweep(folder, newSave) {
   const lastDamaged = Math.max(0, ...folder.damagedNumbers);
   const needed = new Set([newSave, ...folder.saves.slice(0, 1)].flatMap(filesOf));
   const isSpare = (name) => numberOf(name) > lastDamaged && numberOf(name) <= newSave.number;
-  const spare = folder.names.filter((name) => isSpare(name) && !needed.has(name) && !isDamageMark(name));
+  const spare = folder.names.filter((name) => isSpare(name) && !needed.has(name));
   // Save files go first, so that a kill never leaves one without its parts.
   return removeFiles(folder.id, [...spare.filter(isSaveName), ...spare.filter((name) => !isSaveName(name))]);
 }

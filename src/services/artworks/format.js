@@ -11,7 +11,6 @@ export const numberOf = (name) => Number.parseInt(name, 10);
 export const saveName = (number) => `${number}.save.json`;
 export const damageMarkName = (number) => `${number}.damaged`;
 export const isSaveName = (name) => name === saveName(numberOf(name));
-export const isDamageMark = (name) => name === damageMarkName(numberOf(name));
 
 // The random part keeps two tabs, or a retry after a kill, from choosing the same name.
 export const partName = (number, ending) => `${number}.${Math.random().toString(36).slice(2, 10)}.${ending}`;

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Images from 'lucide-react-native/icons/images';
+import Users from 'lucide-react-native/icons/users-round';
+import { useMemo, useState } from 'react';
+import { useArtworks } from '../../hooks/useArtworks';
+import { useSignedInNavigation } from '../../hooks/useSignedInNavigation';
+import { KIND_LABELS } from '../../utils/describeArtwork';
+
+export const FILTERS = { all: 'All', ...KIND_LABELS };
+
+export function useGalleryState() {
+  const navigation = useNavigation();
+  const navigateSignedIn = useSignedInNavigation();
+  const { data, isPending, isError, refetch } = useArtworks();
+  const [filter, setFilter] = useState('all');
+  const shown = useMemo(
+    () => data?.filter(({ kind }) => filter === 'all' || kind === filter),
+    [data, filter],
+  );
+
+  const noArtworks = {
+    icon: Images,
+    title: 'No artworks yet',
+    hint: 'Everything you draw or color is kept here.',
+    action: { label: 'New drawing', onPress: () => navigation.navigate('SoloCanvas', {}) },
+  };
+  const emptyStates = {
+    all: noArtworks,
+    solo: { ...noArtworks, title: 'No solo artworks yet', hint: 'What you make on your own is kept here.' },
+    shared: {
+      icon: Users,
+      title: 'No shared artworks yet',
+      hint: 'What you make with a partner is kept here.',
+      action: { label: 'Draw together', onPress: () => navigateSignedIn('Tabs', { screen: 'Together' }) },
+    },
+    unreadable: {
+      icon: CircleAlert,
+      title: 'Couldn’t read your artworks',
+      hint: 'This device’s storage did not answer. Nothing was changed.',
+      action: { label: 'Try again', onPress: () => refetch() },
+    },
+  };
+
+  return {
+    filter,
+    setFilter,
+    shown,
+    isLoading: isPending,
+    emptyState: emptyStates[isError ? 'unreadable' : filter],
+  };
+}

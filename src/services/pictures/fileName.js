@@ -1,0 +1,12 @@
+// Paths, reserved punctuation, controls, halves of emoji, and marks that turn the reading direction around.
+const UNSAFE = /[\\/:*?"<>|%#[\]{}^`\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/gu;
+
+// At four bytes each, these and the ending stay within a file name's 255 bytes.
+const MOST_CHARACTERS = 55;
+
+export function pictureFileName(title, scale) {
+  const words = title.replace(UNSAFE, ' ').replace(/\s+/g, ' ');
+  const shortened = [...words].slice(0, MOST_CHARACTERS).join('');
+  const name = shortened.replace(/^[. ]+|[. ]+$/g, '') || 'Artwork';
+  return scale > 1 ? `${name} ${scale}x.png` : `${name}.png`;
+}
