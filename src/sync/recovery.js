@@ -1,0 +1,35 @@
+import { EVENTS } from '@shared-drawing/protocol';
+import { emptyContent, isCommit, pictureOf } from './strokeLog';
+
+// What to carry on from when a session is opened: the last save and the queue, either of which may be older.
+export function resumeContent({ userId, saved = emptyContent(userId), queued }) {
+  const queuedIds = new Set(queued.filter(isCommit).map(({ stroke }) => stroke.id));
+  // Sending a stroke twice is harmless, but a stale undo from the save could overrule a later redo.
+  const onlySaved = saved.unsent.filter(
+    (change) => isCommit(change) && change.stroke.authorId === userId && !queuedIds.has(change.stroke.id),
+  );
+  const unsent = [...onlySaved, ...queued].sort((a, b) => a.order - b.order);
+  return { ...saved, authorId: userId, unsent };
+}
+
+// The changes that bring a server restored from a backup up to what this author had done.
+// Their old seqs serve as their order, which puts them before everything still unsent.
+export function changesLostBy(server, device) {
+  const onServer = new Set(server.strokes.map(({ id }) => id));
+  const changes = [];
+  for (const stroke of device.strokes.filter(({ authorId }) => authorId === device.authorId)) {
+    const { id, seq } = stroke;
+    if (!onServer.has(id)) changes.push({ type: EVENTS.commit, stroke, order: seq });
+    if (device.undone[id] && !server.undone[id])
+      changes.push({ type: EVENTS.undo, id, order: device.undone[id] });
+    if (server.undone[id] && !device.undone[id])
+      changes.push({ type: EVENTS.redo, id, order: device.lastSeq + 1 });
+  }
+  return changes.sort((a, b) => a.order - b.order);
+}
+
+// Only their author can send those again, and may never come back to do it.
+export function lostPartnerStrokes(server, device) {
+  const onServer = new Set(server.strokes.map(({ id }) => id));
+  return pictureOf(device).some(({ id, authorId }) => authorId !== device.authorId && !onServer.has(id));
+}

@@ -1,0 +1,12 @@
+export function createSignal() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit: (value) => listeners.forEach((listener) => listener(value)),
+  };
+}
