@@ -21,12 +21,19 @@ export const colors = {
   teal: '#16a085',
   pink: '#ff2d78',
   sun: '#ffd93d',
+  glass: 'rgba(0, 0, 0, 0.12)',
+  glassEdge: 'rgba(255, 255, 255, 0.55)',
+  glassPlaceholder: 'rgba(255, 255, 255, 0.82)',
   scrim: 'rgba(0, 0, 0, 0.5)',
 };
 
 export const gradients = {
-  signIn: ['#ff4fb2', '#24d39a', '#2b4bff'],
+  // Deep enough that white text keeps a contrast of 4.5 wherever it scrolls to.
+  signIn: ['#cc2f8a', '#12855f', '#2440e0'],
+  signInButton: ['#d81b6a', '#d32f3f'],
 };
+
+export const avatarColors = ['#12855f', '#1f6fa8', '#cc2f8a', '#7d4fd1', '#b85a00'];
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 

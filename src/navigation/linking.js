@@ -1,10 +1,6 @@
 import { APP_SCHEME, invitationAppPath } from '@shared-drawing/protocol';
 import { createURL } from 'expo-linking';
 
-// An address holds only text, so a missing id would come back from a reload as the word "null".
-const optionalId = (text) => (text === 'null' ? undefined : text);
-const parse = { sketchId: optionalId, artworkId: optionalId, pairId: optionalId };
-
 // No path may be one of the server's own, which also serves the browser app.
 export const linking = {
   // The second prefix is Expo Go's.
@@ -17,11 +13,11 @@ export const linking = {
     screens: {
       Tabs: { screens: { Home: '', Together: 'together', Gallery: 'gallery', Settings: 'settings' } },
       SignIn: { path: 'sign-in', stringify: { next: JSON.stringify }, parse: { next: JSON.parse } },
-      Invite: { path: 'invite', parse },
-      Join: { path: invitationAppPath(':code?'), parse },
-      SketchLibrary: { path: 'sketches', parse },
-      SoloCanvas: { path: 'draw', parse },
-      SharedCanvas: { path: 'draw/:sessionId', parse },
+      Invite: 'invite',
+      Join: invitationAppPath(':code?'),
+      SketchLibrary: 'sketches',
+      SoloCanvas: 'draw',
+      SharedCanvas: 'draw/:sessionId',
       ArtworkDetail: 'gallery/:artworkId',
     },
   },

@@ -5,10 +5,11 @@ const TIMEOUT_MS = 10_000;
 
 // `reason` is the server's, or 'unreachable' when no answer of its own came; `details` is the rest of the refusal.
 export class ApiError extends Error {
-  constructor(reason, message, details = {}) {
+  constructor(reason, message, { status, details = {} } = {}) {
     super(message);
     this.name = 'ApiError';
     this.reason = reason;
+    this.status = status;
     this.details = details;
   }
 }
@@ -34,9 +35,10 @@ async function call(method, url, data) {
     if (!axios.isAxiosError(error)) throw error;
     const { error: reason, message, ...details } = error.response?.data ?? {};
     if (!reason || !message) throw unreachable();
+    const { status } = error.response;
     // A late refusal of an earlier token must not end a newer sign-in.
-    if (error.response.status === 401 && sentWith === credentials) sentWith?.onRefused();
-    throw new ApiError(reason, message, details);
+    if (status === 401 && sentWith === credentials) sentWith?.onRefused();
+    throw new ApiError(reason, message, { status, details });
   }
   // A hotel's Wi-Fi portal answers everything with a page of its own.
   if (response.status !== 204 && typeof response.data !== 'object') throw unreachable();

@@ -1,0 +1,22 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { avatarColors, colors, radii, type } from '../constants/theme';
+
+// By id, so that a person keeps their colour when they change their name.
+const colorFor = (id) =>
+  avatarColors[[...id].reduce((sum, character) => sum + character.codePointAt(0), 0) % avatarColors.length];
+
+export function Avatar({ user }) {
+  const [initial] = user.displayName;
+  return (
+    <View aria-hidden style={[styles.avatar, { backgroundColor: colorFor(user.id) }]}>
+      <Text allowFontScaling={false} style={styles.initial}>
+        {initial.toUpperCase()}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { width: 48, height: 48, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  initial: { ...type.heading, color: colors.onFill },
+});

@@ -1,0 +1,19 @@
+import { checkDisplayName } from '@shared-drawing/protocol';
+import { renameAccount } from '../stores/accountStore';
+import { useFieldForm } from './useFieldForm';
+
+export function useNameForm({ initialText, onSaved }) {
+  const form = useFieldForm({ initialText, check: checkDisplayName, send: renameAccount, onSent: onSaved });
+  const field = {
+    label: 'Your name',
+    value: form.text,
+    error: form.error,
+    onChangeText: form.change,
+    onSubmitEditing: form.submit,
+    autoFocus: true,
+    autoCapitalize: 'words',
+    autoComplete: 'given-name',
+    enterKeyHint: 'done',
+  };
+  return { field, save: form.submit, isBusy: form.isBusy };
+}

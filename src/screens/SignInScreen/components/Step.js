@@ -1,0 +1,56 @@
+import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
+import { Text, TextInput, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { InlineError } from '../../../components/InlineError';
+import { colors, gradients } from '../../../constants/theme';
+import { styles } from '../styles';
+
+const LEFT = { x: 0, y: 0 };
+const RIGHT = { x: 1, y: 0 };
+
+function GlassField({ label, error, style, ...inputProps }) {
+  return (
+    <View style={styles.field}>
+      <Text aria-hidden style={styles.label}>
+        {label}
+      </Text>
+      <BlurView tint="dark" intensity={30} style={styles.glass}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colors.glassPlaceholder}
+          selectionColor={colors.sun}
+          autoCorrect={false}
+          submitBehavior="submit"
+          style={[styles.input, style]}
+          {...inputProps}
+        />
+      </BlurView>
+      <InlineError text={error} style={styles.error} />
+    </View>
+  );
+}
+
+// Each step of signing in is a question, one field, one button and its ways out.
+export function Step({ title, hint, field, action, links }) {
+  return (
+    <>
+      <View style={styles.words}>
+        <Text role="heading" style={styles.title}>
+          {title}
+        </Text>
+        <Text style={styles.hint}>{hint}</Text>
+      </View>
+      <GlassField {...field} />
+      <LinearGradient colors={gradients.signInButton} start={LEFT} end={RIGHT} style={styles.pill}>
+        <Button style={styles.pillButton} {...action} />
+      </LinearGradient>
+      <View style={styles.links}>
+        {links.map((link) => (
+          <Button key={link.label} kind="text" color={colors.onFill} {...link} />
+        ))}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, shadows, sizes, spacing, type } from '../../constants/theme';
+
+export const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: sizes.dialog,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.xl,
+  },
+  logo: {
+    ...shadows.raised,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.sun,
+  },
+  words: { gap: spacing.sm, marginBottom: spacing.sm },
+  title: { ...type.title, color: colors.onFill, textAlign: 'center' },
+  hint: { ...type.body, color: colors.onFill, lineHeight: 22, textAlign: 'center' },
+  field: { gap: spacing.sm },
+  label: { ...type.label, color: colors.onFill },
+  glass: { borderRadius: radii.card, overflow: 'hidden' },
+  input: {
+    ...type.body,
+    minHeight: 54,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.glassEdge,
+    color: colors.onFill,
+    backgroundColor: colors.glass,
+    outlineColor: colors.onFill,
+    outlineOffset: -1,
+  },
+  codeInput: { ...type.heading, color: colors.onFill, letterSpacing: spacing.sm, textAlign: 'center' },
+  error: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.field,
+    overflow: 'hidden',
+    backgroundColor: colors.dangerTint,
+  },
+  pill: { ...shadows.raised, borderRadius: radii.pill },
+  pillButton: { backgroundColor: 'transparent' },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { pressedOpacity, sizes, spacing, type } from '../../constants/theme';
+
+export const styles = StyleSheet.create({
+  list: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: sizes.form,
+    alignSelf: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
+  actions: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.xs },
+  action: { flex: 1, paddingHorizontal: spacing.md },
+  pair: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  partner: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  pressed: { opacity: pressedOpacity },
+  partnerWords: { flex: 1, gap: 2 },
+  name: { ...type.body, fontWeight: '700' },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
+  statusText: { ...type.hint, flexShrink: 1 },
+});
