@@ -7,7 +7,10 @@ export function startCrashReports(dsn) {
     dsn,
     sendDefaultPii: false,
     sendClientReports: false,
+    // Native crashes skip beforeSend, so nothing private may be recorded for them either.
     maxBreadcrumbs: 0,
+    enableAutoBreadcrumbTracking: false,
+    enableNetworkBreadcrumbs: false,
     enableAutoSessionTracking: false,
     enableAutoPerformanceTracing: false,
     enableAppHangTracking: false,

@@ -21,7 +21,7 @@ export function useTogetherState() {
     refetch,
   } = usePairs({ refetchInterval: POLL_MS });
   const [isRefreshing, setRefreshing] = useState(false);
-  const [pairToEnd, setPairToEnd] = useState(null);
+  const [idToEnd, setIdToEnd] = useState(null);
   useSignInWhenExpired();
 
   async function refresh() {
@@ -42,9 +42,9 @@ export function useTogetherState() {
     knowsPresence: isOnline && !hasFailed && dataUpdatedAt > 0,
     isRefreshing,
     refresh,
-    pairToEnd,
-    askToUnpair: setPairToEnd,
-    closeUnpair: () => setPairToEnd(null),
+    pairToEnd: pairs?.find(({ id }) => id === idToEnd),
+    askToUnpair: (pair) => setIdToEnd(pair.id),
+    closeUnpair: () => setIdToEnd(null),
     openCanvas: (pair) => navigation.navigate('SharedCanvas', sharedCanvasParams(pair.session)),
     signIn: () => navigation.navigate('SignIn'),
     invite: () => navigation.navigate('Invite'),
