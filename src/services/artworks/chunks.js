@@ -14,7 +14,7 @@ function weightOf(item) {
   return POINTS_PER_HEADER + points.length + regionNumbers / REGION_NUMBERS_PER_POINT;
 }
 
-const labelOf = (item) => item && `${item.stroke?.id ?? item.id}@${item.seq ?? item.type ?? ''}`;
+const labelOf = (item) => item && `${item.stroke?.id ?? item.id}@${item.seq ?? item.order}`;
 
 // How many of the stored chunks the list still begins with.
 export function countMatchingChunks(chunks, items) {

@@ -1,4 +1,5 @@
 import { checkTitle } from '@shared-drawing/protocol';
+import { createSignal } from '../../utils/signal';
 import { imageUri, listFolders } from '../files';
 import { addToCatalog, readCatalog, removeFromCatalog } from './catalog';
 import { ArtworkError, DamagedArtworkError, explainFailure, NewerFormatError } from './errors';
@@ -12,25 +13,19 @@ export const THUMBNAIL_SIZE = 512;
 
 const OPEN_FAILED = 'Couldn’t open this artwork. Try again.';
 
-const listeners = new Set();
+const changes = createSignal();
 const lastTurns = new Map();
 
-export function onArtworksChanged(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
-const announceChange = (id) => listeners.forEach((listener) => listener(id));
+export const onArtworksChanged = changes.subscribe;
 
 // Work on one artwork runs in the order asked, so a read sees every save before it.
 function inTurn(id, failureMessage, work) {
   const turn = (lastTurns.get(id) ?? Promise.resolve()).then(work).catch((error) => {
     throw explainFailure(error, failureMessage);
   });
-  lastTurns.set(
-    id,
-    Promise.allSettled([turn]).then(() => undefined),
-  );
+  // The caller gets the result or the failure; the next turn only waits.
+  const ended = () => undefined;
+  lastTurns.set(id, turn.then(ended, ended));
   return turn;
 }
 
@@ -46,7 +41,7 @@ function recordIn(folder) {
 
 async function publish(folder, save) {
   await addToCatalog(save.record);
-  announceChange(folder.id);
+  changes.emit();
   await sweep(folder, save);
   return withThumbnailUri(save.record);
 }
@@ -83,7 +78,7 @@ export const deleteArtwork = (id) =>
     if (!isArtworkId(id)) return;
     await removeFromCatalog(id);
     await eraseFolder(id);
-    announceChange(id);
+    changes.emit();
   });
 
 export const loadArtworkRecord = (id) =>
