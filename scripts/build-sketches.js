@@ -1,0 +1,64 @@
+// Turns assets/sketches/<category>/<id>.svg into the catalogue that the app bundles.
+const fs = require('node:fs');
+const path = require('node:path');
+const { CANVAS_SIZE } = require('@shared-drawing/protocol');
+
+const ROOT = path.resolve(__dirname, '..');
+const CATALOGUE = path.join(ROOT, 'src/sketches/catalogue.generated.json');
+
+const LEVELS = ['bold', 'medium', 'intricate'];
+const FILLS = { '#fff': 'paper', '#000': 'ink', none: 'none' };
+
+const attribute = (tag, name) => tag.match(new RegExp(`\\s${name}="([^"]*)"`))?.[1];
+
+function parseShape(tag) {
+  const fill = FILLS[attribute(tag, 'fill') ?? '#fff'];
+  const width = Number(attribute(tag, 'stroke-width'));
+  const d = attribute(tag, 'd');
+  const extras = tag.replace(/\s(fill|stroke-width|d)="[^"]*"/g, '');
+  if (!fill || !(width > 0) || !d || !/^<path\s*\/>$/.test(extras)) {
+    throw new Error(`expected <path stroke-width d [fill]/> but found ${tag.slice(0, 60)}`);
+  }
+  return { d, width, fill };
+}
+
+/** Refuses whatever the app would not draw, so that a page never differs from its SVG. */
+function parseSketch(svg) {
+  const [, root, title, body] = svg.match(/(<svg[^>]*>)\s*<title>([^<]+)<\/title>([^]*)<\/svg>/) ?? [];
+  if (!root) throw new Error('expected <svg> with a <title> first');
+  const viewBox = `0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}`;
+  if (attribute(root, 'viewBox') !== viewBox) throw new Error(`expected viewBox="${viewBox}"`);
+  const level = attribute(root, 'data-level');
+  if (!LEVELS.includes(level)) throw new Error(`expected a data-level of ${LEVELS.join(', ')}`);
+  return { title, level, shapes: (body.match(/<[^>]*>/g) ?? []).map(parseShape) };
+}
+
+function readSketch(svgPath) {
+  try {
+    const { shapes, ...details } = parseSketch(fs.readFileSync(path.join(ROOT, svgPath), 'utf8'));
+    return {
+      id: path.posix.basename(svgPath, '.svg'),
+      category: svgPath.split('/').at(-2),
+      svgPath,
+      ...details,
+      // One string a sketch, so that starting the app builds none of the shapes.
+      shapesJson: JSON.stringify(shapes),
+    };
+  } catch (error) {
+    throw new Error(`${svgPath}: ${error.message}`, { cause: error });
+  }
+}
+
+const easiestFirst = (a, b) => LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level) || (a.id < b.id ? -1 : 1);
+
+function buildSketches() {
+  const catalogue = fs
+    .globSync('assets/sketches/*/*.svg', { cwd: ROOT })
+    .map((file) => readSketch(file.replaceAll(path.sep, '/')))
+    .sort(easiestFirst);
+  fs.writeFileSync(CATALOGUE, JSON.stringify(catalogue));
+}
+
+if (require.main === module) buildSketches();
+
+module.exports = { buildSketches, parseSketch };

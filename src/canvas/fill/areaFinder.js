@@ -1,0 +1,77 @@
+import { CANVAS_SIZE } from '@shared-drawing/protocol';
+import { coverSoftEdge } from './coverSoftEdge';
+import { STRIDE, WALL, WHOLE_PAGE, blankGrid, indexAt, readGrid } from './grid';
+import { regionFrom } from './region';
+import { TOLERANCE, searchArea } from './searchArea';
+import { readSketchAreas } from './sketchAreas';
+import { traceOutlines } from './traceOutlines';
+
+const isOnPage = (x, y) => x >= 0 && y >= 0 && x <= CANVAS_SIZE && y <= CANVAS_SIZE;
+const toPixel = (value) => Math.min(Math.floor(value), CANVAS_SIZE - 1);
+
+/**
+ * Turns taps into regions. `drawPaint(canvas)` draws the paint so far in page coordinates.
+ * A region is null off the page, deep inside a sketch's solid black, or when memory is short.
+ */
+export function createAreaFinder(Skia, { sketch, drawPaint }) {
+  let sketchAreas = null;
+
+  function loadSketchAreas() {
+    if (sketch) sketchAreas ??= readSketchAreas(Skia, sketch);
+    return sketchAreas;
+  }
+
+  const sketchAreaAt = (x, y) =>
+    (isOnPage(x, y) && loadSketchAreas()?.nearestTo(toPixel(x), toPixel(y))) || null;
+
+  function regionIn(grid, band, pageIndex) {
+    const start = pageIndex - band.top * STRIDE;
+    const oldColor = grid[start];
+    const isBarePaper = oldColor >>> 24 <= TOLERANCE;
+    const { runs, rim } = searchArea(grid, start);
+    const starts = runs
+      .filter((_, i) => i % 2 === 0)
+      .concat(
+        isBarePaper ? [] : coverSoftEdge(grid, rim, oldColor),
+        sketch ? sketchAreas.reachUnderLines(grid, band, rim) : [],
+      );
+    return regionFrom(traceOutlines(grid, starts, band.top), { bleed: isBarePaper });
+  }
+
+  // Lines stop the search as walls, not as a colour, or a black fill would run along them.
+  function regionInSketch(grid, { area, index }) {
+    const offset = area.band.top * STRIDE;
+    for (const at of area.rim) grid[at - offset] = WALL;
+    return regionIn(grid, area.band, index);
+  }
+
+  return {
+    /** Does ahead of time the part of the first tap that does not depend on it. */
+    prepare() {
+      loadSketchAreas();
+    },
+
+    /** The area of one colour around a point, bounded by sketch lines and paint. */
+    fillRegionAt(x, y) {
+      if (!sketch) {
+        const grid = isOnPage(x, y) && readGrid(Skia, WHOLE_PAGE, drawPaint);
+        return grid ? regionIn(grid, WHOLE_PAGE, indexAt(toPixel(x), toPixel(y))) : null;
+      }
+      const spot = sketchAreaAt(x, y);
+      const grid = spot && readGrid(Skia, spot.area.band, drawPaint);
+      return grid && regionInSketch(grid, spot);
+    },
+
+    /** The area around a point bounded by sketch lines alone. */
+    sketchRegionAt(x, y) {
+      const spot = sketchAreaAt(x, y);
+      if (!spot) return null;
+      spot.area.region ??= regionInSketch(blankGrid(spot.area.band), spot);
+      return spot.area.region;
+    },
+
+    dispose() {
+      sketchAreas = null;
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export { createAreaFinder } from './areaFinder';
+export { clipToRegion, paintFill } from './paintRegion';
+export { regionBounds } from './region';
