@@ -24,6 +24,7 @@ export const colors = {
   glass: 'rgba(0, 0, 0, 0.12)',
   glassEdge: 'rgba(255, 255, 255, 0.55)',
   glassPlaceholder: 'rgba(255, 255, 255, 0.82)',
+  sketchLine: '#000000',
   scrim: 'rgba(0, 0, 0, 0.5)',
 };
 

@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+import { colors, pressedOpacity, radii, spacing, type } from '../../constants/theme';
+
+export const styles = StyleSheet.create({
+  categories: { flexGrow: 0, flexShrink: 0 },
+  categoryRow: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.sm },
+  grid: { paddingTop: 0 },
+  card: { flexGrow: 1 },
+  picture: { aspectRatio: 1, backgroundColor: colors.card },
+  caption: {
+    gap: 2,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+  title: { ...type.label, fontWeight: '700' },
+  preview: {
+    width: '85%',
+    alignSelf: 'center',
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radii.field,
+    overflow: 'hidden',
+  },
+  partner: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  partnerName: { ...type.body, fontWeight: '600', flex: 1 },
+  pressed: { opacity: pressedOpacity },
+  hint: { ...type.body, color: colors.muted, textAlign: 'center' },
+  centered: { textAlign: 'center' },
+});
