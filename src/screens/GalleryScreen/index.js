@@ -1,10 +1,10 @@
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { renderArtworkCard } from '../../components/ArtworkCard';
 import { CardGrid } from '../../components/CardGrid';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
+import { Loading } from '../../components/Loading';
 import { Screen } from '../../components/Screen';
-import { colors } from '../../constants/theme';
 import { styles } from './styles';
 import { FILTERS, useGalleryState } from './useGalleryState';
 
@@ -21,7 +21,7 @@ export default function GalleryScreen() {
         ))}
       </View>
       {isLoading ? (
-        <ActivityIndicator aria-label="Loading artworks" color={colors.muted} style={styles.loading} />
+        <Loading text="Loading your artworks…" />
       ) : (
         <CardGrid
           // Each filter starts at the top.

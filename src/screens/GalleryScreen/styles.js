@@ -11,5 +11,4 @@ export const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   grid: { paddingTop: 0 },
-  loading: { flex: 1 },
 });

@@ -1,0 +1,31 @@
+import { AsyncStorage, disk, folderOf, wipeDevice } from './device';
+import { Buffer } from 'node:buffer';
+import { TOOLS } from '@shared-drawing/protocol';
+import format1 from '../../../../test-support/fixtures/artworks-format-1.json';
+import { pictureOf } from '../../../sync/strokeLog';
+import { listArtworks, loadArtwork, saveArtwork } from '..';
+
+test('artworks of format 1 are listed, open whole, and can be saved again', async () => {
+  await wipeDevice();
+  for (const [path, text] of Object.entries(format1.files)) {
+    disk.put(folderOf(path), Buffer.from(text, path.endsWith('.png') ? 'base64' : 'utf8'));
+  }
+  for (const entry of Object.entries(format1.catalog)) await AsyncStorage.setItem(...entry);
+
+  const [solo, shared] = await listArtworks();
+  expect(solo).toMatchObject({ title: 'Daisy', kind: 'solo', sketchId: 'daisy' });
+  expect(shared).toMatchObject({ title: 'Every tool 🌻', kind: 'shared', sessionId: shared.id });
+
+  const opened = await loadArtwork(shared.id);
+  const picture = pictureOf(opened.content);
+  expect(picture.map(({ tool }) => tool)).toEqual([...TOOLS, 'pen', 'pen']);
+  expect(picture.filter(({ region }) => region).map(({ tool }) => tool)).toEqual(['fill', 'pen']);
+  // The two black strokes are undone, one of them by a change that was never sent.
+  expect(opened.content.strokes.filter(({ color }) => color === '#000000')).toHaveLength(2);
+  expect(picture.map(({ color }) => color)).not.toContain('#000000');
+  expect(picture.at(-1)).toMatchObject({ color: '#FF2D78' });
+  expect(disk.bytesAt(opened.thumbnailUri)).toBeDefined();
+
+  await saveArtwork(opened);
+  expect((await loadArtwork(shared.id)).content).toEqual(opened.content);
+});
