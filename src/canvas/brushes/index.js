@@ -1,0 +1,64 @@
+import { toRect, unite } from '../boxes';
+import { clipToRegion, paintFill } from '../fill';
+import { BlendMode, PaintStyle, StrokeCap, StrokeJoin } from '../skiaEnums';
+import { finish } from '../steps';
+import { BRUSHES } from './brushes';
+import { extentOf } from './pieces';
+
+function makePaint(Skia, stroke) {
+  const { width, style } = BRUSHES[stroke.tool];
+  const paint = Skia.Paint();
+  paint.setAntiAlias(true);
+  paint.setStyle(PaintStyle.Stroke);
+  paint.setStrokeCap(StrokeCap.Round);
+  paint.setStrokeJoin(StrokeJoin.Round);
+  paint.setStrokeWidth(width(stroke.size));
+  paint.setColor(Skia.Color(stroke.color));
+  style?.(Skia, paint, stroke);
+  return paint;
+}
+
+/** With `isOwnLayer`, the canvas holds this stroke alone, and see-through pieces replace each other. */
+export function* paintPieces(Skia, canvas, stroke, pieces, isOwnLayer) {
+  const { draw, isSeeThrough } = BRUSHES[stroke.tool];
+  const paint = makePaint(Skia, stroke);
+  if (isOwnLayer && isSeeThrough) paint.setBlendMode(BlendMode.Src);
+  try {
+    for (const piece of pieces) {
+      draw(Skia, canvas, stroke, piece, paint);
+      yield;
+    }
+  } finally {
+    paint.dispose();
+  }
+}
+
+/** Paints, in steps, the pieces of a finished stroke whose box `isWanted`. */
+export function* paintStrokeInSteps(Skia, canvas, stroke, isWanted) {
+  const pieces = extentOf(stroke).pieces.filter(isWanted);
+  if (pieces.length === 0) return;
+  if (stroke.tool === 'fill') {
+    paintFill(Skia, canvas, stroke);
+    yield;
+    return;
+  }
+  const needsLayer = pieces.length > 1 && BRUSHES[stroke.tool].isSeeThrough;
+  const depth = canvas.save();
+  if (stroke.region) clipToRegion(Skia, canvas, stroke.region);
+  if (needsLayer) canvas.saveLayer(undefined, toRect(pieces.reduce(unite)));
+  yield* paintPieces(Skia, canvas, stroke, pieces, needsLayer);
+  canvas.restoreToCount(depth);
+}
+
+export function* paintStrokesInSteps(Skia, canvas, strokes, isWanted) {
+  for (let index = 0; index < strokes.length; index++) {
+    const stroke = strokes[index];
+    if (isWanted(extentOf(stroke).box)) yield* paintStrokeInSteps(Skia, canvas, stroke, isWanted);
+    else if (index % 256 === 0) yield;
+  }
+}
+
+/** Paints any finished stroke, in canvas coordinates, on a transparent layer. */
+export function paintStroke(Skia, canvas, stroke) {
+  finish(paintStrokeInSteps(Skia, canvas, stroke, () => true));
+}

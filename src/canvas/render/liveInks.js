@@ -1,0 +1,44 @@
+import { createLiveInk } from './liveInk';
+
+const withId = (strokes, id) => strokes.findLast((stroke) => stroke.id === id);
+
+/** The strokes in progress, and finished ones that the committed paint does not show yet. */
+export function createLiveInks(Skia) {
+  const inks = new Map();
+  let liveIds = new Set();
+  let grid = null;
+
+  function remove(id) {
+    inks.get(id).dispose();
+    inks.delete(id);
+  }
+
+  return {
+    follow(liveStrokes) {
+      const lines = liveStrokes.filter(({ tool }) => tool !== 'fill');
+      liveIds = new Set(lines.map(({ id }) => id));
+      for (const stroke of lines) {
+        if (inks.has(stroke.id)) inks.get(stroke.id).follow(stroke);
+        else inks.set(stroke.id, createLiveInk(Skia, stroke, grid));
+      }
+    },
+
+    /** Lets go of ended strokes that `painted` now shows, or that are not among `strokes` at all. */
+    handOver(strokes, painted) {
+      for (const [id, ink] of inks) {
+        if (liveIds.has(id)) continue;
+        const finished = withId(strokes, id);
+        if (finished && !withId(painted, id)) ink.follow(finished);
+        else remove(id);
+      }
+    },
+
+    lookAt(newGrid) {
+      grid = newGrid;
+      inks.forEach((ink) => ink.lookAt(grid));
+    },
+    chore: { step: () => [...inks.values()].some((ink) => ink.chore.step()) },
+    draw: (canvas, visible) => inks.forEach((ink) => ink.draw(canvas, visible)),
+    dispose: () => [...inks.keys()].forEach(remove),
+  };
+}

@@ -1,0 +1,120 @@
+import { CANVAS_SIZE } from '@shared-drawing/protocol';
+import { createBitmap, PAPER } from '../bitmap';
+import { PAGE, toRect } from '../boxes';
+import { ClipOp, FilterMode, MipmapMode } from '../skiaEnums';
+import { createChore } from '../steps';
+import { createLiveInks } from './liveInks';
+import { createPagePaint } from './pagePaint';
+import { createSketchLayer } from './sketchLayer';
+import { drawSharpest } from './tiles';
+import { createZoomedPaint } from './zoomedPaint';
+
+/**
+ * Keeps bitmaps of a list of strokes. The setters only note what is wanted, `work` paints towards it
+ * for a given time, and `draw` shows what there is, so a frame never replays history.
+ */
+export function createRenderer(Skia, { sketch }) {
+  const page = createPagePaint(Skia);
+  const zoomed = createZoomedPaint(Skia, () => page.layer.strokes);
+  const inks = createLiveInks(Skia);
+  const lines = sketch ? createSketchLayer(Skia, sketch) : null;
+  let strokes = page.layer.strokes;
+  let placeholder = null;
+  let isAnyLive = false;
+
+  const isCurrent = () => page.layer.strokes === strokes;
+  const pageChore = createChore(() =>
+    isCurrent() ? !isAnyLive && page.planCheckpoint() : page.update(strokes),
+  );
+
+  // Most urgent first. Moving the checkpoint is in pageChore, so that the two never run together.
+  const chores = [
+    inks.chore,
+    lines?.overviewChore,
+    zoomed.followChore,
+    pageChore,
+    lines?.sharpChore,
+    zoomed.sharpChore,
+  ].filter(Boolean);
+
+  function setPlaceholder(image) {
+    placeholder?.dispose();
+    placeholder = image;
+  }
+
+  function drawPlaceholder(canvas) {
+    const scale = CANVAS_SIZE / placeholder.width();
+    canvas.save();
+    canvas.scale(scale, scale);
+    canvas.drawImageOptions(placeholder, 0, 0, FilterMode.Linear, MipmapMode.None);
+    canvas.restore();
+  }
+
+  return {
+    isCurrent,
+    setStrokes(latest) {
+      strokes = latest;
+    },
+    setLiveStrokes(liveStrokes) {
+      isAnyLive = liveStrokes.length > 0;
+      inks.follow(liveStrokes);
+    },
+
+    /** Takes over an image of the page, to show until the first strokes are painted. */
+    setPlaceholder,
+
+    /** The pixels in view, once the view has come to rest. */
+    lookAt: (grid) => [zoomed, inks, lines].forEach((part) => part?.lookAt(grid)),
+
+    /** Paints for about `milliseconds`; true if more remains. */
+    work(milliseconds) {
+      const deadline = performance.now() + milliseconds;
+      while (chores.some((chore) => chore.step())) {
+        if (performance.now() >= deadline) return true;
+      }
+      return false;
+    },
+
+    /** A list whose items change whenever `draw` would show other committed paint or sketch lines. */
+    shown: () => [page.layer.strokes, zoomed.layer(), zoomed.layer()?.strokes, lines?.shown()],
+
+    /** Draws the page in canvas coordinates. `visible` is the box of it that is on screen. */
+    draw(canvas, visible) {
+      if (isCurrent() || page.layer.strokes.length > 0) setPlaceholder(null);
+      inks.handOver(strokes, (zoomed.layer() ?? page.layer).strokes);
+      canvas.save();
+      canvas.clipRect(toRect(PAGE), ClipOp.Intersect, false);
+      canvas.drawColor(Skia.Color(PAPER));
+      if (placeholder) drawPlaceholder(canvas);
+      drawSharpest(canvas, visible, page.layer.tiles, zoomed.layer()?.tiles);
+      inks.draw(canvas, visible);
+      lines?.draw(canvas, visible);
+      canvas.restore();
+    },
+
+    drawPaint: (canvas) => page.layer.tiles.draw(canvas),
+
+    /** A PNG from the cached bitmaps, or null while they are behind. */
+    thumbnailPng(size) {
+      if (!isCurrent() || lines?.isReady() === false) return null;
+      const bitmap = createBitmap(Skia, size, size);
+      try {
+        bitmap.canvas.clear(Skia.Color(PAPER));
+        bitmap.canvas.scale(size / CANVAS_SIZE, size / CANVAS_SIZE);
+        page.layer.tiles.draw(bitmap.canvas);
+        lines?.overview.draw(bitmap.canvas);
+        return bitmap.toPng();
+      } finally {
+        bitmap.dispose();
+      }
+    },
+
+    cachedBytes: () => page.bytes() + (zoomed.layer()?.tiles.bytes() ?? 0) + (lines?.bytes() ?? 0),
+
+    dispose() {
+      pageChore.drop();
+      setPlaceholder(null);
+      [page, zoomed, inks, lines].forEach((part) => part?.dispose());
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { useImperativeHandle, useRef } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../../constants/theme';
+import { PartnerTag, usePartnerTip } from './PartnerTag';
+import { PictureView } from './PictureView';
+import { TouchArea } from './TouchArea';
+import { useStage } from './useStage';
+
+/** The page on its desk. It paints and takes touches without rendering React. */
+export function DrawingSurface({ ref, partnerName, ...props }) {
+  const pictureView = useRef(null);
+  const partnerTip = usePartnerTip();
+  const { stage, screen, onLayout, isReplaying } = useStage({
+    ...props,
+    show: (picture) => pictureView.current?.show(picture),
+    onPartnerTip: partnerTip.move,
+  });
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      thumbnailPng: (size) => stage.current?.thumbnailPng(size) ?? null,
+      isOnScreen: (stroke) => stage.current?.isOnScreen(stroke) ?? true,
+      resetView: () => stage.current?.resetView(),
+    }),
+    [stage],
+  );
+
+  return (
+    <View testID="drawing-surface" style={styles.desk} onLayout={onLayout}>
+      <PictureView ref={pictureView} />
+      <TouchArea stage={stage} role="img" aria-label="Drawing canvas" accessible />
+      {partnerName && screen ? <PartnerTag name={partnerName} tip={partnerTip} screen={screen} /> : null}
+      {isReplaying && (
+        <ActivityIndicator aria-label="Loading the drawing" color={colors.muted} style={styles.spinner} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  desk: { flex: 1, overflow: 'hidden', backgroundColor: colors.desk },
+  spinner: { position: 'absolute', top: spacing.md, right: spacing.md, pointerEvents: 'none' },
+});
