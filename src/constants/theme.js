@@ -58,3 +58,18 @@ export const shadows = {
 };
 
 export const pressedOpacity = 0.6;
+
+export const starterColors = [
+  '#E74C3C',
+  '#FF9F43',
+  '#FFD93D',
+  '#6BD67F',
+  '#3498DB',
+  '#8B5CF6',
+  '#FF6B9D',
+  '#1E272E',
+  '#16A085',
+  '#7FDBFF',
+  '#8D5A3B',
+  '#F8CFA9',
+];

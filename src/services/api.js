@@ -61,5 +61,6 @@ export const api = {
   unpair: (pairId) => call('delete', `/pairs/${segment(pairId)}`),
   startSession: (pairId, sketchId) =>
     call('post', `/pairs/${segment(pairId)}/sessions`, sketchId ? { sketchId } : {}),
+  listSessions: (pairId) => call('get', `/pairs/${segment(pairId)}/sessions`),
   listMessages: (sessionId) => call('get', `/sessions/${segment(sessionId)}/messages`),
 };

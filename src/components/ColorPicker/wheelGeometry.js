@@ -1,0 +1,24 @@
+// A ring of hues around a square of saturation (across) and brightness (up). Lengths are shares of the wheel's side.
+export const RING_WIDTH = 0.14;
+export const SQUARE_SIDE = 0.46;
+
+const RING_RADIUS = (1 - RING_WIDTH) / 2;
+const SQUARE_START = (1 - SQUARE_SIDE) / 2;
+
+export const hueHandle = ({ h }) => ({
+  x: 0.5 + RING_RADIUS * Math.cos((h * Math.PI) / 180),
+  y: 0.5 + RING_RADIUS * Math.sin((h * Math.PI) / 180),
+});
+
+export const shadeHandle = ({ s, v }) => ({
+  x: SQUARE_START + (SQUARE_SIDE * s) / 100,
+  y: SQUARE_START + SQUARE_SIDE * (1 - v / 100),
+});
+
+const percentAcrossSquare = (share) => Math.min(Math.max((share - SQUARE_START) / SQUARE_SIDE, 0), 1) * 100;
+
+const hueAt = ({ x, y }) => ({ h: ((Math.atan2(y - 0.5, x - 0.5) * 180) / Math.PI + 360) % 360 });
+const shadeAt = ({ x, y }) => ({ s: percentAcrossSquare(x), v: 100 - percentAcrossSquare(y) });
+
+// A drag keeps to the part it began on, wherever the finger goes next.
+export const readerAt = ({ x, y }) => (Math.hypot(x - 0.5, y - 0.5) >= 0.5 - RING_WIDTH ? hueAt : shadeAt);

@@ -1,0 +1,81 @@
+import Slider from '@react-native-community/slider';
+import { LIMITS } from '@shared-drawing/protocol';
+import { Skia } from '@shopify/react-native-skia';
+import { Image } from 'expo-image';
+import { useMemo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { paintStroke } from '../../canvas/brushes';
+import { colors, sizes, spacing, type } from '../../constants/theme';
+import { chooseSize, useColors, useTools } from '../../stores/toolStore';
+import { smallPicture } from '../../utils/smallPicture';
+
+const PREVIEW_PIXELS = 96;
+
+// A dab of the real brush. Fill and the eraser have no look of their own, and show as a pen.
+function previewOf({ tool, color, size }) {
+  const middle = PREVIEW_PIXELS / 2;
+  const dab = {
+    id: 'preview',
+    tool: tool === 'fill' || tool === 'eraser' ? 'pen' : tool,
+    color: tool === 'eraser' ? colors.outline : color,
+    size: tool === 'fill' ? LIMITS.maxBrushSize : size,
+    points: [
+      [middle - 8, middle + 8, 0],
+      [middle + 8, middle - 8, 100],
+    ],
+  };
+  return smallPicture(PREVIEW_PIXELS, (canvas) => paintStroke(Skia, canvas, dab));
+}
+
+export function SizeSlider() {
+  const tool = useTools((state) => state.tool);
+  const size = useTools((state) => state.size);
+  const color = useColors((state) => state.color);
+  const preview = useMemo(() => previewOf({ tool, color, size }), [tool, color, size]);
+
+  return (
+    <View style={styles.row}>
+      <Image aria-hidden source={preview} cachePolicy="none" style={styles.preview} />
+      {tool === 'fill' ? (
+        <Text style={styles.hint}>Tap an area to fill it</Text>
+      ) : (
+        <>
+          <Slider
+            aria-label="Brush size"
+            aria-valuemin={LIMITS.minBrushSize}
+            aria-valuemax={LIMITS.maxBrushSize}
+            aria-valuenow={size}
+            tapToSeek
+            step={1}
+            minimumValue={LIMITS.minBrushSize}
+            maximumValue={LIMITS.maxBrushSize}
+            value={size}
+            onValueChange={chooseSize}
+            minimumTrackTintColor={colors.selection}
+            maximumTrackTintColor={colors.outline}
+            thumbTintColor={colors.selectionText}
+            style={styles.slider}
+          />
+          <Text aria-hidden maxFontSizeMultiplier={1.2} style={styles.size}>
+            {size}
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    flexBasis: 130,
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  preview: { width: 36, height: 36 },
+  slider: { flex: 1, height: sizes.touch },
+  size: { ...type.hint, minWidth: 22, textAlign: 'center', fontVariant: ['tabular-nums'] },
+  hint: { ...type.hint, flex: 1 },
+});

@@ -1,0 +1,75 @@
+import { useRef, useState } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { colors, pressedOpacity, radii, sizes } from '../../constants/theme';
+import { chooseColor, useColors } from '../../stores/toolStore';
+import { ColorPicker } from '../ColorPicker';
+import { HueDisc } from '../ColorPicker/HueDisc';
+
+const DOT = 34;
+
+function Well({ isChosen, ...pressableProps }) {
+  return (
+    <Pressable
+      style={({ pressed }) => [styles.well, isChosen && styles.chosen, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
+}
+
+export function Swatches({ wrap }) {
+  const { color: chosen, recentColors } = useColors();
+  const [isPicking, setPicking] = useState(false);
+  const scroller = useRef(null);
+
+  function pick(color) {
+    chooseColor(color);
+    setPicking(false);
+    scroller.current?.scrollTo({ x: useColors.getState().recentColors.indexOf(color) * sizes.touch });
+  }
+
+  const swatches = recentColors.map((color) => (
+    <Well
+      key={color}
+      role="radio"
+      aria-label={`Color ${color}`}
+      aria-checked={color === chosen}
+      isChosen={color === chosen}
+      onPress={() => chooseColor(color)}
+    >
+      <View style={[styles.dot, { backgroundColor: color }]} />
+    </Well>
+  ));
+
+  return (
+    <View role="radiogroup" aria-label="Colors" style={[styles.row, wrap && styles.wrapped]}>
+      <Well role="button" aria-label="Color picker" onPress={() => setPicking(true)}>
+        <HueDisc side={DOT} />
+      </Well>
+      {wrap ? (
+        swatches
+      ) : (
+        <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
+          {swatches}
+        </ScrollView>
+      )}
+      {isPicking && <ColorPicker color={chosen} onPick={pick} onClose={() => setPicking(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrapped: { flexWrap: 'wrap' },
+  well: {
+    width: sizes.touch,
+    height: sizes.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.card,
+  },
+  chosen: { borderColor: colors.ink },
+  pressed: { opacity: pressedOpacity },
+  dot: { width: DOT, height: DOT, borderRadius: radii.pill, borderWidth: 1, borderColor: colors.hairline },
+});

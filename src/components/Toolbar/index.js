@@ -1,0 +1,53 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, sizes, spacing } from '../../constants/theme';
+import { toggleStayInside, useTools } from '../../stores/toolStore';
+import { Chip } from '../Chip';
+import { SizeSlider } from './SizeSlider';
+import { Swatches } from './Swatches';
+import { ToolButtons } from './ToolButtons';
+
+// Below the page, or `beside` it on a wide screen. `extra` is one more control for the middle row.
+export function Toolbar({ beside, hasSketch, extra }) {
+  const stayInside = useTools((state) => state.stayInside);
+  const controls = (
+    <>
+      <ToolButtons wrap={beside} />
+      <View style={styles.options}>
+        <SizeSlider />
+        {hasSketch && (
+          <Chip
+            role="switch"
+            label="Stay inside"
+            selected={stayInside}
+            onPress={toggleStayInside}
+            style={styles.chip}
+          />
+        )}
+        {extra}
+      </View>
+      <Swatches wrap={beside} />
+    </>
+  );
+
+  return beside ? (
+    <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
+      {controls}
+    </ScrollView>
+  ) : (
+    <View style={styles.below}>{controls}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  below: {
+    width: '100%',
+    maxWidth: 13 * sizes.touch + 2 * spacing.sm,
+    alignSelf: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
+  },
+  side: { flexGrow: 0, width: 5 * sizes.touch + 2 * spacing.md, backgroundColor: colors.card },
+  sideContent: { gap: spacing.md, padding: spacing.md },
+  options: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  chip: { paddingHorizontal: spacing.md },
+});

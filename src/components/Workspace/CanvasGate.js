@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { Image } from 'expo-image';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, spacing } from '../../constants/theme';
+import { findSketch } from '../../sketches';
+import { EmptyState } from '../EmptyState';
+import { Screen } from '../Screen';
+import { WorkspaceFrame } from './WorkspaceFrame';
+
+const NEEDS_UPDATE = {
+  title: 'Update the app',
+  hint: 'This sketch comes with a newer version. Update the app to color it.',
+};
+
+// Shows the saved picture while a canvas opens, or why it cannot open, and then its children.
+export function CanvasGate({ opened: { record, canvas, error }, children }) {
+  const navigation = useNavigation();
+  const lacksSketch = canvas?.sketchId && !findSketch(canvas.sketchId);
+  const refusal = error
+    ? { title: 'Can’t open this drawing', hint: error.message }
+    : lacksSketch && NEEDS_UPDATE;
+
+  if (refusal) {
+    return (
+      <Screen back title="Drawing">
+        <EmptyState
+          icon={CircleAlert}
+          {...refusal}
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+        />
+      </Screen>
+    );
+  }
+  if (canvas) return children;
+  return (
+    <WorkspaceFrame hasSketch={Boolean(record?.sketchId)}>
+      <Image aria-hidden source={record?.thumbnailUri} contentFit="contain" style={styles.picture} />
+      <ActivityIndicator aria-label="Opening" color={colors.muted} style={StyleSheet.absoluteFill} />
+    </WorkspaceFrame>
+  );
+}
+
+const styles = StyleSheet.create({ picture: { flex: 1, margin: spacing.xs } });

@@ -1,0 +1,16 @@
+import Redo from 'lucide-react-native/icons/redo-2';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useStore } from 'zustand';
+import { useRepeatingPress } from '../../hooks/useRepeatingPress';
+import { IconButton } from '../IconButton';
+
+export function HistoryButtons({ drawing, undo, redo }) {
+  const canUndo = useStore(drawing.store, (state) => Boolean(state.nextUndo));
+  const canRedo = useStore(drawing.store, (state) => Boolean(state.nextRedo));
+  return (
+    <>
+      <IconButton icon={Undo} label="Undo" disabled={!canUndo} {...useRepeatingPress(undo)} />
+      <IconButton icon={Redo} label="Redo" disabled={!canRedo} {...useRepeatingPress(redo)} />
+    </>
+  );
+}

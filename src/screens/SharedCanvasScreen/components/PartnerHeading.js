@@ -1,0 +1,36 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { useStore } from 'zustand';
+import { PresenceDot } from '../../../components/PresenceDot';
+import { colors, spacing, type } from '../../../constants/theme';
+
+function statusText({ status, isPartnerOnline, isPartnerDrawing }) {
+  if (status === 'connecting') return 'Connecting…';
+  if (status === 'gone') return 'No longer shared';
+  if (status !== 'online') return 'You are offline';
+  if (!isPartnerOnline) return 'Partner is offline';
+  return isPartnerDrawing ? 'Drawing now' : 'Online';
+}
+
+export function PartnerHeading({ drawing, name }) {
+  const text = useStore(drawing.store, statusText);
+  const isTogether = useStore(drawing.store, (state) => state.status === 'online' && state.isPartnerOnline);
+  const isCutOff = useStore(drawing.store, (state) => state.status === 'offline');
+  return (
+    <>
+      <Text role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2} style={type.subheading}>
+        {name}
+      </Text>
+      <View style={styles.status}>
+        {isTogether && <PresenceDot online />}
+        <Text numberOfLines={1} maxFontSizeMultiplier={1.1} style={[type.caption, isCutOff && styles.cutOff]}>
+          {text}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  cutOff: { color: colors.warningText, fontWeight: '600' },
+});

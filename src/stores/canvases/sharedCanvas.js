@@ -1,0 +1,120 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createStore } from 'zustand/vanilla';
+import {
+  DamagedArtworkError,
+  deleteArtwork,
+  loadArtworkRecord,
+  saveArtwork,
+  StaleArtworkError,
+} from '../../services/artworks';
+import { onOnlineChange, onWake } from '../../services/connectivity';
+import { reportError } from '../../services/crashReports';
+import { savedSeq } from '../../services/sessionMarks';
+import { openSessionSocket } from '../../services/sessionSocket';
+import { createChangeQueue } from '../../sync/changeQueue';
+import { resumeContent } from '../../sync/recovery';
+import { createSharedDrawing } from '../../sync/sharedDrawing';
+import { newId } from '../../utils/newId';
+import { expireSignIn, useAccount } from '../accountStore';
+import { defaultTitle, saveSoloCopy } from './artworkCopies';
+import { createAutosave } from './autosave';
+import { loadForEditing } from './loadForEditing';
+
+const QUEUE_FULL =
+  'This device is out of storage. Your strokes stay on screen; free up some space to keep them safe.';
+
+// The server has every confirmed stroke, so a damaged copy is simply fetched again.
+const loadUnlessDamaged = (id) =>
+  loadForEditing(id).catch((error) => {
+    if (error instanceof DamagedArtworkError) return null;
+    throw error;
+  });
+
+// A session's drawing, joined to the server, the queue and its artwork.
+// `ending` holds `soloCopyId` once the session is gone and its picture is safe (null if it was blank).
+export async function openSharedCanvas({ token, user }, session) {
+  const { id, pairId, sketchId } = session;
+  const queue = createChangeQueue({ storage: AsyncStorage, userId: user.id, session });
+  const [stored, queued, seqOnceSaved] = await Promise.all([
+    loadUnlessDamaged(id),
+    queue.load(),
+    savedSeq.read(user.id, id),
+  ]);
+  const title = stored?.title ?? defaultTitle(sketchId);
+  const ending = createStore(() => ({ soloCopyId: undefined }));
+  const copyId = newId();
+  let belongsInGallery = Boolean(stored) || seqOnceSaved === null;
+  let rebasesSaved = 0;
+  let retiring = null;
+
+  const drawing = createSharedDrawing({
+    content: resumeContent({ userId: user.id, saved: stored?.content, queued }),
+    queue,
+    newId,
+    openSocket: (handlers) => openSessionSocket({ sessionId: id, token, ...handlers }),
+    keepCopy: (content) => saveSoloCopy({ id: copyId, title, sketchId, content }),
+    onStorageError: (cause) => autosave.reportProblem(new Error(QUEUE_FULL, { cause })),
+  });
+
+  async function write(changes) {
+    if (!belongsInGallery || retiring) return;
+    const { timesRebased } = drawing.store.getState();
+    const rewound = timesRebased > rebasesSaved;
+    try {
+      await saveArtwork({ id, title, kind: 'shared', sketchId, sessionId: id, pairId, rewound, ...changes });
+    } catch (error) {
+      // Another window has saved more of the same session, and the queue holds what is unsent.
+      if (!(error instanceof StaleArtworkError)) throw error;
+    }
+    rebasesSaved = timesRebased;
+    await savedSeq.write(user.id, id, changes.content.lastSeq);
+  }
+
+  const autosave = createAutosave({
+    drawing,
+    sketchId,
+    stored,
+    write,
+    readRecord: () => loadArtworkRecord(id),
+  });
+
+  // Nothing is removed until the solo copy is on disk.
+  async function continueAsSolo() {
+    const { content, strokes } = drawing.store.getState();
+    const copy = strokes.length > 0 ? await saveSoloCopy({ title, sketchId, content }) : null;
+    await queue.remove(content.unsent);
+    // The session of another account on this device is not gone, only closed to this one.
+    if (!stored || stored.content.authorId === user.id) await deleteArtwork(id);
+    ending.setState({ soloCopyId: copy?.id ?? null });
+  }
+
+  function followStatus() {
+    const { status } = drawing.store.getState();
+    if (status === 'signedOut' && useAccount.getState().token === token) expireSignIn();
+    if (status !== 'gone' || retiring || drawing.isPenDown()) return;
+    retiring = continueAsSolo().catch(autosave.reportProblem);
+  }
+
+  const subscriptions = [
+    drawing.store.subscribe(followStatus),
+    drawing.onLive(followStatus),
+    onWake(drawing.wake),
+    // Losing the network is also a reason to test the socket at once.
+    onOnlineChange((isOnline) => isOnline || drawing.wake()),
+  ];
+
+  return {
+    drawing,
+    autosave,
+    ending,
+    sketchId,
+    // Opening a canvas brings back an artwork that was deleted; catching up in the background does not.
+    keepInGallery() {
+      belongsInGallery = true;
+    },
+    async close() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      await Promise.all([drawing.close(), retiring, autosave.finish()]).catch(reportError);
+    },
+  };
+}

@@ -1,0 +1,258 @@
+import { EVENTS, LIMITS } from '@shared-drawing/protocol';
+import { createMemoryServer } from '../../../backend/testing/memoryServer';
+import { pictureOf } from '../strokeLog';
+import { createDevice, PEN } from './simulatedDevice';
+
+const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
+const times = (count, act) => Array.from({ length: count }, () => act());
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+async function pairUp(options) {
+  const server = createMemoryServer(options);
+  const sessionId = await server.createSession(['ann', 'ben']);
+  const join = (userId) => createDevice({ server, sessionId, userId });
+  const [ann, ben] = [await join('ann'), await join('ben')];
+  await pass(100);
+  return { server, ann, ben, join, stored: () => server.strokes(sessionId) };
+}
+
+async function comeBack(...devices) {
+  devices.forEach((device) => device.restoreNetwork());
+  await pass(60_000);
+}
+
+describe('drawing live', () => {
+  test("the partner's line flows point by point between batches", async () => {
+    const { ann, ben } = await pairUp();
+    const pen = ann.drawing.startStroke(PEN);
+    const shown = [];
+    for (let frame = 0; frame < 40; frame++) {
+      pen.addPoint(frame * 10, 100, performance.now());
+      await pass(10);
+      shown.push(ben.drawing.liveStrokes()[0].points.length);
+    }
+    const jumps = shown.slice(1).map((count, frame) => count - shown[frame]);
+    expect(Math.max(...jumps)).toBeLessThanOrEqual(2);
+    expect(shown.at(-1)).toBeGreaterThanOrEqual(34);
+    expect(ben.state().isPartnerDrawing).toBe(true);
+
+    pen.finish();
+    await pass(50);
+    expect(ben.drawing.liveStrokes()).toEqual([]);
+    expect(ben.state().strokes[0].points).toEqual(ann.state().strokes[0].points);
+  });
+
+  test('batches go every 50 ms and hold at most 100 points', async () => {
+    const { ann } = await pairUp();
+    const sizes = () =>
+      ann.sent.filter(({ type }) => type === EVENTS.batch).map(({ points }) => points.length);
+    const pen = ann.drawing.startStroke(PEN);
+    for (let i = 0; i < 251; i++) pen.addPoint(i, i, i / 10);
+    await pass(LIMITS.batchIntervalMs - 1);
+    expect(sizes()).toEqual([1]);
+    await pass(1);
+    expect(sizes()).toEqual([1, 100, 100, 50]);
+  });
+
+  test("a resting finger's line stays, and that of a partner who vanished is cleared", async () => {
+    const { ann, ben } = await pairUp();
+    ann.drawing.startStroke(PEN).addPoint(5, 5, 0);
+    await pass(30_000);
+    expect(ben.drawing.liveStrokes()[0].points).toEqual([[5, 5, 0]]);
+    ann.goSilent();
+    await pass(7000);
+    expect(ben.drawing.liveStrokes()).toEqual([]);
+  });
+
+  test("our own lost connection is not the partner's", async () => {
+    const { ann, ben } = await pairUp();
+    ann.cut();
+    await pass(100);
+    expect(ann.state().status).toBe('offline');
+    expect(ben.state()).toMatchObject({ status: 'online', isPartnerOnline: false });
+  });
+
+  test('joining a canvas of 5,000 strokes while the partner draws misses nothing', async () => {
+    const { ann, ben } = await pairUp();
+    ben.cut();
+    for (let round = 0; round < 99; round++) {
+      times(50, ann.draw);
+      await pass(40);
+    }
+    ben.restoreNetwork();
+    ben.drawing.wake();
+    const statuses = new Set();
+    ann.drawing.store.subscribe(({ status }) => statuses.add(status));
+    for (let stroke = 0; stroke < 50; stroke++) {
+      ann.draw();
+      await pass(2);
+    }
+    await pass(1000);
+    expect(ben.ids()).toEqual(ann.ids());
+    expect(ben.ids()).toHaveLength(LIMITS.strokesPerSession);
+    expect(ben.state().isFull).toBe(true);
+    expect([...statuses]).toEqual(['online']);
+  });
+});
+
+describe('no stroke is lost', () => {
+  test.each(['goSilent', 'loseAcks', 'cut'])(
+    'after %s, three strokes are on both screens, once',
+    async (fail) => {
+      const { ann, ben } = await pairUp();
+      ann[fail]();
+      const drawn = times(3, ann.draw);
+      await comeBack(ann);
+      expect([ann.ids(), ben.ids()]).toEqual([drawn, drawn]);
+      expect(ann.disk.entries.size).toBe(0);
+    },
+  );
+
+  test('the queue survives the app being killed', async () => {
+    const { ann, ben } = await pairUp();
+    ann.cut();
+    const drawn = times(3, ann.draw);
+    ann.drawing.undo();
+    await ann.kill();
+    await ann.launch();
+    expect(ann.ids()).toEqual(drawn.slice(0, 2));
+    await comeBack(ann);
+    expect(ben.ids()).toEqual(drawn.slice(0, 2));
+    expect(ann.drawing.redo().id).toBe(drawn[2]);
+  });
+
+  test('with storage full the stroke stays on screen, is reported and still arrives', async () => {
+    const { ann, ben } = await pairUp();
+    ann.cut();
+    ann.disk.isFull = true;
+    const id = ann.draw();
+    await pass(10);
+    expect(ann.storageErrors).toHaveLength(1);
+    expect(ann.ids()).toEqual([id]);
+    await comeBack(ann);
+    expect(ben.ids()).toEqual([id]);
+  });
+
+  test('reopening fetches only what is new', async () => {
+    const { ann, ben } = await pairUp();
+    times(4, ben.draw);
+    await pass(100);
+    ann.autosave();
+    await ann.kill();
+    ben.draw();
+    await ann.launch();
+    expect(ann.ids()).toHaveLength(4);
+    await pass(100);
+    expect(ann.sent.findLast(({ type }) => type === EVENTS.sync).lastSeq).toBe(4);
+    expect(ann.ids()).toEqual(ben.ids());
+  });
+
+  test('waking reconnects at once, however long the backoff had grown', async () => {
+    const { ann } = await pairUp();
+    ann.cut();
+    await pass(120_000);
+    ann.restoreNetwork();
+    ann.drawing.wake();
+    await pass(50);
+    expect(ann.state().status).toBe('online');
+  });
+
+  test('strokes that a full session refuses are kept in a solo copy', async () => {
+    const { ann, ben } = await pairUp({ strokeLimit: 3 });
+    const drawn = times(5, ann.draw);
+    await pass(100);
+    expect(ann.state().refusal).toBe('session_full');
+    expect([ann.ids(), ben.ids()]).toEqual([drawn.slice(0, 3), drawn.slice(0, 3)]);
+    expect(pictureOf(ann.copies.at(-1)).map(({ id }) => id)).toEqual(drawn);
+    expect(ann.disk.entries.size).toBe(0);
+  });
+
+  test('a server restored from a backup gets back what it lost, even once its seq has moved on', async () => {
+    const { server, ann, ben } = await pairUp();
+    const early = ben.draw();
+    await pass(100);
+    const restore = server.backup();
+    ben.drawing.undo();
+    const lost = [ann.draw(), ben.draw()];
+    await pass(100);
+    [ann, ben].forEach((device) => device.cut());
+    restore();
+    await comeBack(ann);
+    const later = times(6, ann.draw);
+    await comeBack(ben);
+
+    expect(ben.ids()).toEqual(ann.ids());
+    expect([...ann.ids()].sort()).toEqual([...lost, ...later].sort());
+    expect(ann.ids()).not.toContain(early);
+    // Until Ben came back, this copy was all that Ann had of his stroke.
+    expect(pictureOf(ann.copies[0]).map(({ id }) => id)).toContain(lost[1]);
+  });
+});
+
+describe('undo with a partner', () => {
+  test('undoing three times takes only my own strokes, and redo puts one back at its depth', async () => {
+    const { ann, ben } = await pairUp();
+    const drawn = [];
+    for (const device of [ann, ben, ann, ben, ann, ben]) {
+      drawn.push(device.draw());
+      await pass(50);
+    }
+    times(3, ann.drawing.undo);
+    await pass(50);
+    expect(ben.ids()).toEqual([drawn[1], drawn[3], drawn[5]]);
+
+    const partners = ben.draw();
+    await pass(50);
+    ann.drawing.redo();
+    await pass(50);
+    expect(ben.ids()).toEqual([drawn[0], drawn[1], drawn[3], drawn[5], partners]);
+  });
+
+  test('I can still undo after the partner has drawn 250', async () => {
+    const { ann, ben } = await pairUp();
+    const mine = ann.draw();
+    times(250, ben.draw);
+    await pass(1000);
+    expect(ann.drawing.undo().id).toBe(mine);
+    await pass(50);
+    expect(ben.ids()).toHaveLength(250);
+  });
+
+  test('a partner who was away gets five strokes and the undo of an older one', async () => {
+    const { ann, ben } = await pairUp();
+    ann.draw();
+    await pass(50);
+    ben.cut();
+    ann.drawing.undo();
+    const five = times(5, ann.draw);
+    await comeBack(ben);
+    expect([ann.ids(), ben.ids()]).toEqual([five, five]);
+  });
+
+  test('my second device has the same stacks', async () => {
+    const { ann, join } = await pairUp();
+    const drawn = times(3, ann.draw);
+    times(2, ann.drawing.undo);
+    await pass(50);
+    const tablet = await join('ann');
+    await pass(100);
+    expect(tablet.drawing.redo().id).toBe(drawn[1]);
+    await pass(50);
+    expect(ann.state().nextRedo.id).toBe(drawn[2]);
+  });
+
+  test('steps sent again after lost acks do not bring a cleared redo stack back', async () => {
+    const { ann } = await pairUp();
+    ann.draw();
+    await pass(50);
+    ann.loseAcks();
+    ann.drawing.undo();
+    ann.drawing.redo();
+    ann.drawing.undo();
+    ann.draw();
+    await comeBack(ann);
+    expect(ann.state()).toMatchObject({ nextRedo: null, content: { unsent: [] } });
+  });
+});
