@@ -51,6 +51,7 @@ export function createLivePlayback({ authorId, onChange }) {
       onChange();
     },
     remove,
+    removeWhere: (matches) => [...playing.keys()].filter(matches).forEach(remove),
     clear: () => [...playing.keys()].forEach(remove),
     isPartnerDrawing: () => [...playing.values()].some(({ stroke }) => !stroke.isMine),
     strokes: () => [...playing.values()].map(reveal),

@@ -1,6 +1,7 @@
 import { CLOSE_CODES, EVENTS } from '@shared-drawing/protocol';
 import { createStore } from 'zustand/vanilla';
 import { createSignal } from '../utils/signal';
+import { throttle } from '../utils/throttle';
 import { createDrawing, stateOf } from './drawing';
 import { createLink } from './link';
 import { createLivePlayback } from './livePlayback';
@@ -9,6 +10,7 @@ import { createReplica } from './replica';
 import { createStrokeLog, emptyContent, isCommit } from './strokeLog';
 
 const MOST_UNACKNOWLEDGED = 32;
+const FRAME_MS = 16;
 
 const STATUS_OF_CLOSE = { [CLOSE_CODES.signedOut]: 'signedOut', [CLOSE_CODES.noSession]: 'gone' };
 
@@ -45,7 +47,14 @@ export function createSharedDrawing({ content, queue, openSocket, newId, keepCop
     timesRebased: 0,
   }));
   const isOnline = () => store.getState().status === 'online';
-  const publish = (more) => store.setState({ ...stateOf(replica.log().snapshot()), ...more });
+
+  function publish(more) {
+    const log = replica.log();
+    store.setState({ ...stateOf(log.snapshot()), ...more });
+    playback.removeWhere(log.has);
+  }
+  // A replayed queue brings hundreds of changes at once, and each publish reads the whole log.
+  const publishSoon = throttle(publish, FRAME_MS);
 
   const playback = createLivePlayback({
     authorId,
@@ -71,7 +80,8 @@ export function createSharedDrawing({ content, queue, openSocket, newId, keepCop
     unacknowledged.delete(change);
     if (ack.ok) replica.accept(change, ack.seq);
     else replica.refuse(change);
-    publish(!ack.ok && isCommit(change) && { refusal: ack.error });
+    if (!ack.ok && isCommit(change)) store.setState({ refusal: ack.error });
+    publishSoon();
     sendUnsent();
   }
 
@@ -97,8 +107,7 @@ export function createSharedDrawing({ content, queue, openSocket, newId, keepCop
     if (restored) restored.confirm(event, event.seq);
     else replica.confirm(event);
     // Catching up shows once, at its end.
-    if (isOnline()) publish();
-    if (isCommit(event)) playback.remove(event.stroke.id);
+    if (isOnline()) publishSoon();
   }
 
   const handlers = {
@@ -161,6 +170,7 @@ export function createSharedDrawing({ content, queue, openSocket, newId, keepCop
     close() {
       link.stop();
       relay.stop();
+      publishSoon.flush();
       playback.clear();
       return replica.settled();
     },

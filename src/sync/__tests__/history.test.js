@@ -1,5 +1,5 @@
 import { LIMITS } from '@shared-drawing/protocol';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { createSoloDrawing } from '../drawing';
 import { createReferenceHistory } from './referenceHistory';

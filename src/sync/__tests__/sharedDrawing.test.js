@@ -1,4 +1,5 @@
 import { EVENTS, LIMITS } from '@shared-drawing/protocol';
+import { randomUUID } from 'node:crypto';
 import { createMemoryServer } from '../../../backend/testing/memoryServer';
 import { pictureOf } from '../strokeLog';
 import { createDevice, PEN } from './simulatedDevice';
@@ -15,7 +16,7 @@ async function pairUp(options) {
   const join = (userId) => createDevice({ server, sessionId, userId });
   const [ann, ben] = [await join('ann'), await join('ben')];
   await pass(100);
-  return { server, ann, ben, join, stored: () => server.strokes(sessionId) };
+  return { server, sessionId, ann, ben, join };
 }
 
 async function comeBack(...devices) {
@@ -75,11 +76,13 @@ describe('drawing live', () => {
   });
 
   test('joining a canvas of 5,000 strokes while the partner draws misses nothing', async () => {
-    const { ann, ben } = await pairUp();
+    const { server, sessionId, ann, ben } = await pairUp();
     ben.cut();
-    for (let round = 0; round < 99; round++) {
-      times(50, ann.draw);
-      await pass(40);
+    const busy = server.connect({ sessionId, userId: 'ann', onFrame() {}, onClose() {} });
+    for (let ref = 1; ref <= 4950; ref++) {
+      const stroke = { ...PEN, id: randomUUID(), points: [[1, 1, 0]] };
+      busy.send(JSON.stringify({ type: EVENTS.commit, ref, stroke }));
+      if (ref % 50 === 0) await pass(100);
     }
     ben.restoreNetwork();
     ben.drawing.wake();
