@@ -5,6 +5,6 @@ import './connectivity';
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: { networkMode: 'always', refetchOnReconnect: true, retry: false },
-    mutations: { networkMode: 'always' },
+    mutations: { networkMode: 'always', gcTime: 0 },
   },
 });

@@ -1,5 +1,5 @@
 import { CODE_ALPHABET } from '@shared-drawing/protocol';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { codeAfterEdit, findInvitationCode, invitationMessage } from '../invitationText';
 
 const anyCode = fc.string({ unit: fc.constantFrom(...CODE_ALPHABET), minLength: 6, maxLength: 6 });
