@@ -1,4 +1,4 @@
-import { BlendMode, PaintStyle, StrokeCap, StrokeJoin } from './fill/skiaEnums';
+import { BlendMode, PaintStyle, StrokeCap, StrokeJoin } from './skiaEnums';
 
 /** Draws a sketch's lines over what is there. A shape's white hides the lines behind it, never paint. */
 export function drawSketchLines(Skia, canvas, sketch) {

@@ -10,10 +10,10 @@ const isOnPage = (x, y) => x >= 0 && y >= 0 && x <= CANVAS_SIZE && y <= CANVAS_S
 const toPixel = (value) => Math.min(Math.floor(value), CANVAS_SIZE - 1);
 
 /**
- * Turns taps into regions. `drawPaint(canvas)` draws the paint so far in page coordinates.
- * A region is null off the page, deep inside a sketch's solid black, or when memory is short.
+ * Turns taps into regions. `drawPaint(canvas)` draws `getStrokes()` in page coordinates.
+ * A region is null off the page, or deep inside a sketch's solid black.
  */
-export function createAreaFinder(Skia, { sketch, drawPaint }) {
+export function createAreaFinder(Skia, { sketch, drawPaint, getStrokes }) {
   let sketchAreas = null;
 
   function loadSketchAreas() {
@@ -29,13 +29,14 @@ export function createAreaFinder(Skia, { sketch, drawPaint }) {
     const oldColor = grid[start];
     const isBarePaper = oldColor >>> 24 <= TOLERANCE;
     const { runs, rim } = searchArea(grid, start);
+    const bleed = isBarePaper && rim.some((at) => grid[at] !== WALL);
     const starts = runs
       .filter((_, i) => i % 2 === 0)
       .concat(
-        isBarePaper ? [] : coverSoftEdge(grid, rim, oldColor),
+        isBarePaper ? [] : coverSoftEdge({ grid, band, rim }, { oldColor, start, strokes: getStrokes() }),
         sketch ? sketchAreas.reachUnderLines(grid, band, rim) : [],
       );
-    return regionFrom(traceOutlines(grid, starts, band.top), { bleed: isBarePaper });
+    return regionFrom(traceOutlines(grid, starts, band.top), { bleed });
   }
 
   // Lines stop the search as walls, not as a colour, or a black fill would run along them.
@@ -54,12 +55,11 @@ export function createAreaFinder(Skia, { sketch, drawPaint }) {
     /** The area of one colour around a point, bounded by sketch lines and paint. */
     fillRegionAt(x, y) {
       if (!sketch) {
-        const grid = isOnPage(x, y) && readGrid(Skia, WHOLE_PAGE, drawPaint);
-        return grid ? regionIn(grid, WHOLE_PAGE, indexAt(toPixel(x), toPixel(y))) : null;
+        if (!isOnPage(x, y)) return null;
+        return regionIn(readGrid(Skia, WHOLE_PAGE, drawPaint), WHOLE_PAGE, indexAt(toPixel(x), toPixel(y)));
       }
       const spot = sketchAreaAt(x, y);
-      const grid = spot && readGrid(Skia, spot.area.band, drawPaint);
-      return grid && regionInSketch(grid, spot);
+      return spot && regionInSketch(readGrid(Skia, spot.area.band, drawPaint), spot);
     },
 
     /** The area around a point bounded by sketch lines alone. */

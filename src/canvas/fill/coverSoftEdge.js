@@ -1,50 +1,61 @@
-import { FOUND, STEPS, WALL, isFound, shownChannel } from './grid';
-
-// A smoothed edge is at most this many pixels deep along a row or column.
-const SOFT_DEPTH = 2;
-const ROUNDING = 6;
+import { FOUND, STEPS, WALL, columnAt, hexOf, isFound, rowAt, shownChannel } from './grid';
+import { bleeds, pixelTest } from './region';
+import { TOLERANCE } from './searchArea';
 
 const isPixel = (value) => value <= 0 || value > WALL;
-const gapTo = (pixel, other, shift) => shownChannel(pixel, shift) - shownChannel(other, shift);
 
-function isMixOf(pixel, one, other) {
-  const span = [gapTo(other, one, 0), gapTo(other, one, 8), gapTo(other, one, 16)];
-  const gone = [gapTo(pixel, one, 0), gapTo(pixel, one, 8), gapTo(pixel, one, 16)];
-  const share =
-    (gone[0] * span[0] + gone[1] * span[1] + gone[2] * span[2]) /
-    (span[0] ** 2 + span[1] ** 2 + span[2] ** 2);
-  return (
-    share > 0 && share < 1 && gone.every((gap, channel) => Math.abs(gap - share * span[channel]) <= ROUNDING)
-  );
+function liesBetween(pixel, one, other) {
+  // Paper may show through a soft edge too.
+  const paper = 255 - (pixel >>> 24);
+  for (let shift = 0; shift <= 16; shift += 8) {
+    const value = shownChannel(pixel, shift);
+    const a = shownChannel(one, shift);
+    const b = shownChannel(other, shift);
+    if (value < Math.min(a, b) - TOLERANCE || value > Math.max(a, b) + paper + TOLERANCE) return false;
+  }
+  return true;
 }
 
-// How many pixels from `at` on are a mix of the old colour and a solid neighbour. Solid means two equal
-// pixels, so a line too thin to spare its edge keeps it.
-function softDepth(grid, at, step, oldColor) {
-  for (let depth = 0; depth <= SOFT_DEPTH; depth++) {
-    const pixel = grid[at + depth * step];
-    if (!isPixel(pixel)) return 0;
-    if (pixel !== grid[at + (depth + 1) * step]) continue;
-    for (let n = 0; n < depth; n++) if (!isMixOf(grid[at + n * step], oldColor, pixel)) return 0;
-    return depth;
+// Whether the colour only moves away from the old one over three pixels. Across a thin line it turns
+// back, and such a line has no edge to spare.
+function isEdgeOfSolid(grid, at, step, oldColor) {
+  const [edge, next, beyond] = [grid[at], grid[at + step], grid[at + 2 * step]];
+  if (!isPixel(edge) || !isPixel(next) || !isPixel(beyond)) return false;
+  return liesBetween(edge, oldColor, beyond) && liesBetween(next, oldColor, beyond);
+}
+
+// A refill ends in a hard edge with none of its colour beyond. Were that edge covered too, every change
+// of colour would wear a line thinner.
+function reachOf(oldColor, tap, strokes) {
+  const hex = hexOf(oldColor);
+  for (let i = strokes.length - 1; i >= 0; i--) {
+    const { tool, color, region } = strokes[i];
+    if (tool !== 'fill' || color.toLowerCase() !== hex) continue;
+    const holds = pixelTest(region);
+    if (holds(tap.x, tap.y)) return bleeds(region) ? null : holds;
   }
-  return 0;
+  return null;
 }
 
 /**
  * Adds to a found area the pixels around it in which its old colour is mixed with a neighbour's. They
  * would stay as a fringe, since paint cannot be slid under them as it can on bare paper. Gives those added.
  */
-export function coverSoftEdge(grid, rim, oldColor) {
-  const added = [];
+export function coverSoftEdge({ grid, band, rim }, { oldColor, start, strokes }) {
+  const edge = [];
   for (const at of rim) {
     if (grid[at] === WALL) continue;
     for (let side = 0; side < 4; side++) {
-      const step = STEPS[side];
-      if (!isFound(grid[at - step])) continue;
-      for (let n = softDepth(grid, at, step, oldColor) - 1; n >= 0; n--) added.push(at + n * step);
+      const inner = at - STEPS[side];
+      if (!isFound(grid[inner]) || !isEdgeOfSolid(grid, at, STEPS[side], oldColor)) continue;
+      edge.push(at);
+      const diagonal = STEPS[side] + STEPS[(side + 1) & 3];
+      if (isEdgeOfSolid(grid, inner + diagonal, diagonal, oldColor)) edge.push(inner + diagonal);
     }
   }
+  const holds =
+    edge.length > 0 && reachOf(oldColor, { x: columnAt(start), y: rowAt(start) + band.top }, strokes);
+  const added = holds ? edge.filter((at) => holds(columnAt(at), rowAt(at) + band.top)) : edge;
   for (const at of added) grid[at] = FOUND;
   return added;
 }

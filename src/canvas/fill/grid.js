@@ -1,5 +1,6 @@
 import { CANVAS_SIZE } from '@shared-drawing/protocol';
-import { AlphaType, ColorType } from './skiaEnums';
+import { OutOfMemoryError, createBitmap } from '../bitmap';
+import { AlphaType, ColorType } from '../skiaEnums';
 
 // A grid is rows of the page as one Int32Array of premultiplied RGBA, alpha in the top byte, framed by
 // walls so that no loop checks a bound. No real pixel has colour without alpha, which leaves those
@@ -21,6 +22,7 @@ export const STEPS = [1, STRIDE, -1, -STRIDE];
 export const WHOLE_PAGE = { top: 0, bottom: CANVAS_SIZE };
 
 export const indexAt = (x, y) => (y + FRAME) * STRIDE + x + FRAME;
+export const columnAt = (index) => (index % STRIDE) - FRAME;
 export const rowAt = (index) => Math.floor(index / STRIDE) - FRAME;
 
 const heightOf = (band) => band.bottom - band.top + 2 * FRAME;
@@ -35,22 +37,24 @@ function frame(grid) {
 
 export const blankGrid = (band) => frame(new Int32Array(heightOf(band) * STRIDE));
 
-/** The pixels that `draw(canvas)` paints in page coordinates, or null when memory is short. */
+/** The pixels that `draw(canvas)` paints in page coordinates. */
 export function readGrid(Skia, band, draw) {
   const size = { width: STRIDE, height: heightOf(band) };
-  const surface = Skia.Surface.Make(size.width, size.height);
-  if (!surface) return null;
+  const { canvas, dispose } = createBitmap(Skia, size.width, size.height);
   try {
-    const canvas = surface.getCanvas();
     canvas.translate(FRAME, FRAME - band.top);
     draw(canvas);
     const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
     const bytes = canvas.readPixels(0, 0, { ...size, ...format });
-    return bytes && frame(new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length / 4));
+    if (!bytes) throw new OutOfMemoryError();
+    return frame(new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length / 4));
   } finally {
-    surface.dispose();
+    dispose();
   }
 }
 
 /** A channel (shift 0, 8 or 16) as it shows on white paper. */
 export const shownChannel = (pixel, shift) => ((pixel >> shift) & 255) + 255 - (pixel >>> 24);
+
+export const hexOf = (pixel) =>
+  `#${[0, 8, 16].map((shift) => shownChannel(pixel, shift).toString(16).padStart(2, '0')).join('')}`;

@@ -1,16 +1,45 @@
-import { BLEED, bleeds } from './region';
-import { BlendMode, ClipOp, FillType, PaintStyle, StrokeJoin } from './skiaEnums';
+import { BlendMode, ClipOp, FillType, PaintStyle, StrokeJoin } from '../skiaEnums';
+import { BLEED, bleeds, forEachSide } from './region';
 
-// As SVG text, a region of any size crosses to Skia in one call.
-const toSvg = (outline) => `M${outline[0]} ${outline[1]}l${outline.slice(2).join(' ')}z`;
+// A pixel is thinner across its diagonal, and a full bleed there would come out beyond a 1 px line.
+const DIAGONAL_BLEED = 0.72 * BLEED;
+const isDiagonal = (dx, dy) => Math.abs(Math.abs(dx) - Math.abs(dy)) <= (Math.abs(dx) + Math.abs(dy)) / 5;
+
+// As SVG text, a region of any size crosses to Skia in one call. The step of nothing and the even
+// length keep it well-formed whatever another client sent.
+const outlineSvg = (outline) =>
+  `M${outline[0]} ${outline[1]}l0 0 ${outline.slice(2, outline.length & ~1).join(' ')}z`;
+
+function levelSidesSvg(region) {
+  let svg = 'M0 0';
+  forEachSide(region, (x, y, dx, dy) => {
+    if (!isDiagonal(dx, dy)) svg += `M${x} ${y}l${dx} ${dy}`;
+  });
+  return svg;
+}
 
 function halfPixelPath(Skia, region) {
-  const parsed = Skia.Path.MakeFromSVGString(region.map(toSvg).join(''));
+  const parsed = Skia.Path.MakeFromSVGString(region.map(outlineSvg).join(''));
   const builder = Skia.PathBuilder.Make();
   const path = builder.addPath(parsed).setFillType(FillType.EvenOdd).detach();
   parsed.dispose();
   builder.dispose();
   return path;
+}
+
+// Behind what is there, so it shows only through the soft edges of the lines around the region.
+function paintBleed(Skia, canvas, region, path, paint) {
+  paint.setAntiAlias(true);
+  paint.setBlendMode(BlendMode.DstOver);
+  paint.setStyle(PaintStyle.Stroke);
+  paint.setStrokeJoin(StrokeJoin.Bevel);
+  // A stroke's width is both sides of the outline, in half-pixels.
+  paint.setStrokeWidth(4 * DIAGONAL_BLEED);
+  canvas.drawPath(path, paint);
+  const levelSides = Skia.Path.MakeFromSVGString(levelSidesSvg(region));
+  paint.setStrokeWidth(4 * BLEED);
+  canvas.drawPath(levelSides, paint);
+  levelSides.dispose();
 }
 
 /** Paints a fill on the transparent paint layer. */
@@ -23,14 +52,7 @@ export function paintFill(Skia, canvas, { region, color }) {
   canvas.save();
   canvas.scale(0.5, 0.5);
   canvas.drawPath(path, paint);
-  if (bleeds(region)) {
-    paint.setAntiAlias(true);
-    paint.setBlendMode(BlendMode.DstOver);
-    paint.setStyle(PaintStyle.Stroke);
-    paint.setStrokeJoin(StrokeJoin.Bevel);
-    paint.setStrokeWidth(4 * BLEED);
-    canvas.drawPath(path, paint);
-  }
+  if (bleeds(region)) paintBleed(Skia, canvas, region, path, paint);
   canvas.restore();
   paint.dispose();
   path.dispose();

@@ -1,11 +1,15 @@
 import { LIMITS } from '@shared-drawing/protocol';
-import { EXACT_SLACK, simplifyOutline } from './simplifyOutline';
+import { coarsenOutline, simplifyOutline } from './simplifyOutline';
 
 // A region is a list of closed outlines, even-odd, each [x0, y0, dx1, dy1, …] in half-pixels. Even-odd
 // ignores which way an outline runs, so the first one's direction is free to say how the edge is painted.
 
 /** How far, in pixels, a clockwise region reaches under the paint around it. */
 export const BLEED = 1;
+
+// For a region over the cap: the detail given up first, in half-pixels, and how many times that a speck spans.
+const FIRST_GAP = 4;
+const SPECK_GAPS = 8;
 
 /** In square half-pixels; positive when the outline runs clockwise. */
 function signedArea(outline) {
@@ -45,16 +49,26 @@ function fitWithinCap(outlines, speckArea) {
   return region;
 }
 
-const LARGEST_SPECK = 32 * 32;
-
 /** The region for traced borders: exact if that fits the protocol's cap, else as near as does. */
 export function regionFrom(borders, { bleed }) {
-  for (let looseness = 1; ; looseness *= 2) {
-    const outlines = borders.map((border) =>
-      toOutline(simplifyOutline(border, EXACT_SLACK * looseness), !bleed),
-    );
-    const region = fitWithinCap(outlines, LARGEST_SPECK * looseness ** 2);
+  let shapes = borders.map(simplifyOutline);
+  for (let gap = FIRST_GAP; ; gap *= 1.5) {
+    const outlines = shapes.map((corners) => toOutline(corners, !bleed));
+    const region = fitWithinCap(outlines, (SPECK_GAPS * gap) ** 2);
     if (region) return region;
+    shapes = shapes.map((corners) => coarsenOutline(corners, gap));
+  }
+}
+
+/** Calls `visit(x, y, dx, dy)`, in half-pixels, for each side of each outline, the closing one included. */
+export function forEachSide(region, visit) {
+  for (const outline of region) {
+    let x = outline[0];
+    let y = outline[1];
+    for (let i = 2; i + 1 < outline.length; x += outline[i++], y += outline[i++]) {
+      visit(x, y, outline[i], outline[i + 1]);
+    }
+    visit(x, y, outline[0] - x, outline[1] - y);
   }
 }
 
@@ -64,16 +78,12 @@ export function regionBounds(region) {
   let top = Infinity;
   let right = -Infinity;
   let bottom = -Infinity;
-  for (const outline of region) {
-    for (let i = 0, x = 0, y = 0; i < outline.length; i += 2) {
-      x += outline[i];
-      y += outline[i + 1];
-      if (x < left) left = x;
-      if (x > right) right = x;
-      if (y < top) top = y;
-      if (y > bottom) bottom = y;
-    }
-  }
+  forEachSide(region, (x, y) => {
+    if (x < left) left = x;
+    if (x > right) right = x;
+    if (y < top) top = y;
+    if (y > bottom) bottom = y;
+  });
   const margin = BLEED + 1;
   return {
     left: left / 2 - margin,
@@ -81,4 +91,16 @@ export function regionBounds(region) {
     right: right / 2 + margin,
     bottom: bottom / 2 + margin,
   };
+}
+
+/** Gives `holds(x, y)`: whether the centre of a pixel is inside a region. */
+export function pixelTest(region) {
+  const crossingsByRow = new Map();
+  forEachSide(region, (x, y, dx, dy) => {
+    for (let row = Math.min(y, y + dy) >> 1; 2 * row + 1 < Math.max(y, y + dy); row++) {
+      if (!crossingsByRow.has(row)) crossingsByRow.set(row, []);
+      crossingsByRow.get(row).push(x + ((2 * row + 1 - y) * dx) / dy);
+    }
+  });
+  return (x, y) => (crossingsByRow.get(y) ?? []).filter((crossing) => crossing > 2 * x + 1).length % 2 === 1;
 }

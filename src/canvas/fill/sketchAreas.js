@@ -10,7 +10,7 @@ const TIP_WIDTH = 3;
 const SOLID = 250;
 
 const FARTHEST_TAP = 48;
-const SLIVER_PIXELS = 12;
+const SLIVER_PIXELS = 24;
 
 // The square of pixels `radius` away from a point, as far as it is on the page.
 function* ringAround(x, y, radius) {
@@ -37,10 +37,9 @@ function describeArea(runs) {
   return { runs, pixels, band: { top, bottom } };
 }
 
-/** The closed areas of a sketch, each searched when first touched. Null when memory is short. */
+/** The closed areas of a sketch, each searched when first touched. */
 export function readSketchAreas(Skia, sketch) {
   const lines = readGrid(Skia, WHOLE_PAGE, (canvas) => drawSketchLines(Skia, canvas, sketch));
-  if (!lines) return null;
   // Once searched, an area's pixels in `lines` hold its number.
   const areas = [null];
 
@@ -70,9 +69,14 @@ export function readSketchAreas(Skia, sketch) {
   const isSolid = (index) => lines[index] >>> 24 >= SOLID;
   const isBetweenLines = (index, step) =>
     isSolid(index - TIP_WIDTH * step) && isSolid(index + TIP_WIDTH * step);
-  const isInTip = (index) =>
-    lines[index] !== WALL && !isSolid(index) && (isBetweenLines(index, 1) || isBetweenLines(index, STRIDE));
   const isUnderLine = (index) => lines[index] >>> 24 > TOLERANCE;
+
+  // Soft edges break a tip into slivers of open paper, which belong to it. A larger area does not.
+  function isInTip(index) {
+    if (lines[index] === WALL || isSolid(index)) return false;
+    if (!isBetweenLines(index, 1) && !isBetweenLines(index, STRIDE)) return false;
+    return isUnderLine(index) || areaHolding(index).pixels <= SLIVER_PIXELS;
+  }
 
   /**
    * Grows the found pixels of a band's grid to the ends of narrow tips, where the lines' soft edges stop

@@ -1,5 +1,5 @@
 import { CANVAS_SIZE } from '@shared-drawing/protocol';
-import { FOUND, FRAME, STEPS, STRIDE, WALL } from './grid';
+import { FOUND, STEPS, WALL, columnAt, rowAt } from './grid';
 
 const TRACED = FOUND + 1;
 const UP = 3;
@@ -13,8 +13,8 @@ export const PAGE_END = 2 * CANVAS_SIZE;
 // Walks the pixel sides with the area on its right hand. Pixels that touch only at a corner stay apart.
 function walk(grid, start, top) {
   const sides = [];
-  let x = 2 * ((start % STRIDE) - FRAME);
-  let y = 2 * (Math.floor(start / STRIDE) - FRAME + top) + 1;
+  let x = 2 * columnAt(start);
+  let y = 2 * (rowAt(start) + top) + 1;
   let at = start;
   let heading = UP;
   do {
