@@ -10,6 +10,17 @@ export class OutOfMemoryError extends Error {
   }
 }
 
+/** What `work` gives, or null if memory ran short: what is cached can still be shown and drawn on. */
+export function unlessOutOfMemory(work, onError) {
+  try {
+    return work();
+  } catch (error) {
+    if (!(error instanceof OutOfMemoryError)) throw error;
+    onError(error);
+    return null;
+  }
+}
+
 // Skia answers null when it cannot allocate; in the browser, a wrapper around null.
 function allocated(result) {
   if (!result || result.ref === null) throw new OutOfMemoryError();

@@ -7,24 +7,29 @@ const WHEEL_REST_MS = 150;
 /** Holds the view as it moves. `onMove` follows every change, `onRest` the last of a gesture. */
 export function createCamera({ onMove, onRest }) {
   let glide = null;
-  let wheelTimer;
+  let wheelTimer = null;
+
+  function stop() {
+    clearTimeout(wheelTimer);
+    wheelTimer = null;
+    glide = null;
+  }
 
   function move(change) {
-    glide = null;
+    stop();
     camera.view = moveView(camera.view, camera.screen, change);
     onMove();
   }
 
   function reset() {
-    clearTimeout(wheelTimer);
+    stop();
     glide = { from: camera.view, startedAt: performance.now() };
     onMove();
   }
 
-  function arrive() {
-    glide = null;
-    camera.view = DEFAULT_VIEW;
-    onMove();
+  function rest() {
+    if (glide) camera.view = DEFAULT_VIEW;
+    stop();
     onRest();
   }
 
@@ -33,28 +38,28 @@ export function createCamera({ onMove, onRest }) {
     screen: null,
     move,
     reset,
-    release: () => (isNearlyDefault(camera.view) ? reset() : onRest()),
+    release: () => (isNearlyDefault(camera.view) ? reset() : rest()),
     isHome: () => camera.view === DEFAULT_VIEW,
+    isMoving: () => glide !== null || wheelTimer !== null,
 
     wheel(change) {
       move(change);
-      clearTimeout(wheelTimer);
-      wheelTimer = setTimeout(onRest, WHEEL_REST_MS);
+      wheelTimer = setTimeout(rest, WHEEL_REST_MS);
     },
 
-    /** Ends a glide at once, so that a finger lands on a page that stands still. */
-    hold: () => glide && arrive(),
+    /** Comes to rest at once, so that a finger lands on a page that stands still. */
+    hold: () => camera.isMoving() && rest(),
 
     /** Moves a glide on; called for each frame. */
     advance() {
       if (!glide) return;
       const share = (performance.now() - glide.startedAt) / GLIDE_MS;
-      if (share >= 1) return arrive();
+      if (share >= 1) return rest();
       camera.view = viewBetween(glide.from, DEFAULT_VIEW, 1 - (1 - share) ** 3);
       onMove();
     },
 
-    dispose: () => clearTimeout(wheelTimer),
+    dispose: stop,
   };
   return camera;
 }

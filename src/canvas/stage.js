@@ -1,3 +1,4 @@
+import { unlessOutOfMemory } from './bitmap';
 import { overlaps, PAGE } from './boxes';
 import { extentOf } from './brushes/pieces';
 import { createCamera } from './camera';
@@ -14,8 +15,13 @@ import { gridOf, visibleBox } from './view';
  */
 export function createStage(Skia, { drawing, sketch, host }) {
   const renderer = createRenderer(Skia, { sketch });
-  const areas = createAreaFinder(Skia, { sketch, drawPaint: renderer.drawPaint });
+  const areas = createAreaFinder(Skia, {
+    sketch,
+    drawPaint: renderer.drawPaint,
+    getStrokes: () => drawing.store.getState().strokes,
+  });
   const waitingFills = [];
+  const attempt = (work) => unlessOutOfMemory(work, host.onError);
 
   const camera = createCamera({
     onMove: () => frames.invalidate(),
@@ -26,7 +32,13 @@ export function createStage(Skia, { drawing, sketch, host }) {
   });
 
   const touches = createTouchMachine({
-    beginMark: createMarks({ drawing, camera, getBrush: host.getBrush, areas, whenPainted }),
+    beginMark: createMarks({
+      drawing,
+      camera,
+      getBrush: host.getBrush,
+      sketchRegionAt: (point) => attempt(() => areas.sketchRegionAt(...point)),
+      findFillRegion,
+    }),
     camera,
     onUndo: host.onUndo,
     onRedo: host.onRedo,
@@ -40,7 +52,7 @@ export function createStage(Skia, { drawing, sketch, host }) {
     isTouched: touches.isActive,
     afterFrame({ isIdle }) {
       runWaitingFills();
-      if (isIdle) areas.prepare();
+      if (isIdle) attempt(areas.prepare);
     },
   });
 
@@ -54,8 +66,8 @@ export function createStage(Skia, { drawing, sketch, host }) {
     while (waitingFills.length > 0 && renderer.isCurrent()) waitingFills.shift()();
   }
 
-  function whenPainted(fill) {
-    waitingFills.push(fill);
+  function findFillRegion(point, onFound) {
+    waitingFills.push(() => onFound(attempt(() => areas.fillRegionAt(...point))));
     frames.catchUp();
     runWaitingFills();
   }

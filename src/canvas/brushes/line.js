@@ -3,6 +3,8 @@ import { PointMode } from '../skiaEnums';
 
 // A turn of more than about 70 degrees is meant as a corner, and is not rounded off.
 const CORNER_COSINE = 0.35;
+// A single pixel would not be seen.
+const SMALLEST_DOT = 3;
 
 function isCorner(before, point, after) {
   const inX = point[0] - before[0];
@@ -38,8 +40,9 @@ function tracePoints(builder, points, from, to) {
   }
 }
 
-export function drawLine(Skia, canvas, { points }, { from, to }, paint) {
+export function drawLine(Skia, canvas, { points, size }, { from, to }, paint) {
   if (points.length === 1) {
+    paint.setStrokeWidth(Math.max(size, SMALLEST_DOT));
     canvas.drawPoints(PointMode.Points, [{ x: points[0][0], y: points[0][1] }], paint);
     return;
   }

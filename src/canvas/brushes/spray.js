@@ -3,7 +3,7 @@ import { PointMode } from '../skiaEnums';
 import { createRandom, seedOf } from './random';
 
 // The share of the paper under one pass that droplets cover.
-const COVERAGE = 0.2;
+const COVERAGE = 0.3;
 const FEWEST_IN_A_TAP = 14;
 // Bounds the work for a line that jumps across the page with every point.
 const MOST_PER_STEP = 1200;

@@ -6,7 +6,7 @@ import { distance, TAP_SLOP } from './touches';
 const SHORTEST_STEP = 2;
 
 /** Turns one touch into a stroke of `drawing`. See createTouchMachine for what a mark is. */
-export function createMarks({ drawing, camera, getBrush, areas, whenPainted }) {
+export function createMarks({ drawing, camera, getBrush, sketchRegionAt, findFillRegion }) {
   function pointOf(touch) {
     const { x, y } = toCanvas(camera.view, camera.screen, touch);
     return [x, y];
@@ -20,7 +20,7 @@ export function createMarks({ drawing, camera, getBrush, areas, whenPainted }) {
 
     function add([x, y], isInside, time) {
       if (!pen && !isInside) return;
-      pen ??= drawing.startStroke({ ...brush, region: stayInside ? areas.sketchRegionAt(x, y) : null });
+      pen ??= drawing.startStroke({ ...brush, region: stayInside ? sketchRegionAt([x, y]) : null });
       pen.addPoint(x, y, time);
     }
 
@@ -48,8 +48,7 @@ export function createMarks({ drawing, camera, getBrush, areas, whenPainted }) {
   function beginFill({ tool, color, size }, first) {
     let point = pointOf(first);
 
-    function fill() {
-      const region = areas.fillRegionAt(...point);
+    function fill(region) {
       if (!region) return;
       const pen = drawing.startStroke({ tool, color, size, region });
       pen.addPoint(...point, first.time);
@@ -59,8 +58,9 @@ export function createMarks({ drawing, camera, getBrush, areas, whenPainted }) {
     return {
       // A finger that rolls a little still fills where it landed; one that slides, where it lifts.
       extend: (touch) => (point = pointOf(distance(touch, first) > TAP_SLOP ? touch : first)),
-      finish: () => isOnPage(point) && whenPainted(fill),
-      cancel: () => (point = null),
+      finish: () => isOnPage(point) && findFillRegion(point, fill),
+      // Nothing is painted before the finger lifts.
+      cancel() {},
     };
   }
 

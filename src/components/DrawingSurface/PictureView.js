@@ -2,13 +2,17 @@ import { SkiaPictureView } from '@shopify/react-native-skia';
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-/** Shows the pictures given to `ref.show`. The native view keeps its own reference to each. */
+/** Shows, and takes over, each picture given to `ref.show`. */
 export function PictureView({ ref }) {
   const view = useRef(null);
   useImperativeHandle(
     ref,
     () => ({
-      show: (picture) => globalThis.SkiaViewApi.setJsiProperty(view.current.nativeId, 'picture', picture),
+      show(picture) {
+        globalThis.SkiaViewApi.setJsiProperty(view.current.nativeId, 'picture', picture);
+        // The native view now holds a reference of its own.
+        picture.dispose();
+      },
     }),
     [],
   );

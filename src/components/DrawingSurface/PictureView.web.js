@@ -1,5 +1,5 @@
 import { SkiaPictureView } from '@shopify/react-native-skia';
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 // Skia paints sRGB values but labels its canvas Display P3, which makes every colour too vivid.
@@ -8,15 +8,19 @@ function labelAsSrgb(canvas) {
   if (gl.drawingBufferColorSpace !== 'srgb') gl.drawingBufferColorSpace = 'srgb';
 }
 
-/** Shows the pictures given to `ref.show`. Each must live until the next replaces it. */
+/** Shows, and takes over, each picture given to `ref.show`. */
 export function PictureView({ ref }) {
   const view = useRef(null);
+  const shown = useRef(null);
+  useEffect(() => () => shown.current?.dispose(), []);
   useImperativeHandle(
     ref,
     () => ({
       show(picture) {
         labelAsSrgb(view.current.canvasRef());
         view.current.setPicture(picture);
+        shown.current?.dispose();
+        shown.current = picture;
       },
     }),
     [],

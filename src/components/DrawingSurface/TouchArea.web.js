@@ -38,6 +38,8 @@ function listenersFor(element, stage) {
     },
     pointerup: ending('up'),
     pointercancel: ending('cancel'),
+    // Or the browser takes a quick line for a fling, and swallows the next tap on the toolbar to stop it.
+    touchmove: (event) => event.preventDefault(),
     contextmenu: (event) => event.preventDefault(),
 
     // Scrolling pans. With Ctrl or Cmd it zooms, which is also how a trackpad reports a pinch.

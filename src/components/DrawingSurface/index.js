@@ -12,7 +12,7 @@ export function DrawingSurface({ ref, partnerName, ...props }) {
   const partnerTip = usePartnerTip();
   const { stage, screen, onLayout, isReplaying } = useStage({
     ...props,
-    show: (picture) => pictureView.current?.show(picture),
+    show: (picture) => pictureView.current.show(picture),
     onPartnerTip: partnerTip.move,
   });
 

@@ -37,6 +37,7 @@ export function useStage({ drawing, sketch, placeholderUri, ...callbacks }) {
         onRedo: forward('onRedo'),
         onZoom: forward('onZoom'),
         onReplaying: setIsReplaying,
+        onError: reportError,
       },
     });
     stage.current = created;
