@@ -1,5 +1,5 @@
 import { CANVAS_SIZE } from '@shared-drawing/protocol';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sampleStrokes } from '../../../test-support/sampleStrokes';
 import { loadSkia } from '../../../test-support/skia';
 import { PAGE } from '../boxes';

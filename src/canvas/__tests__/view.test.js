@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DEFAULT_VIEW, gridOf, moveView, toCanvas, toScreen, visibleBox } from '../view';
 
 const PHONE = { width: 390, height: 600, pixelRatio: 3 };

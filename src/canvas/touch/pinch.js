@@ -16,6 +16,7 @@ export function createPinch({ camera, touches, tapStart }) {
   const fingers = new Map();
   let landed = 0;
   let hasMoved = false;
+  let mayBeTap = tapStart !== null;
 
   function add(touch) {
     fingers.set(touch.id, { applied: touch, latest: touch });
@@ -26,6 +27,7 @@ export function createPinch({ camera, touches, tapStart }) {
   return {
     add,
     isOver: () => fingers.size === 0,
+    ruleOutTap: () => (mayBeTap = false),
     release: () => hasMoved && camera.release(),
 
     move(moved) {
@@ -44,7 +46,7 @@ export function createPinch({ camera, touches, tapStart }) {
 
     /** Gives the number of fingers if this lift completes a tap, else 0. */
     lift({ id, time }) {
-      if (!fingers.delete(id) || fingers.size > 0 || hasMoved || tapStart === null) return 0;
+      if (!fingers.delete(id) || fingers.size > 0 || hasMoved || !mayBeTap) return 0;
       return time - tapStart <= TAP_MS ? landed : 0;
     },
   };

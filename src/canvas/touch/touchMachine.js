@@ -119,7 +119,8 @@ export function createTouchMachine({ beginMark, camera, onUndo, onRedo }) {
 
     /** The system took a touch away: a palm, an edge swipe or a call. A real line is kept. */
     cancel({ id }) {
-      if (pinch) liftPinch({ id, time: Infinity });
+      pinch?.ruleOutTap();
+      if (pinch) liftPinch({ id });
       else if (drawing?.first.id === id) stopDrawing({ keep: drawing.hasTravelled });
       else drawing?.strays.delete(id);
     },

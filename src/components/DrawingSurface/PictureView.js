@@ -16,5 +16,7 @@ export function PictureView({ ref }) {
     }),
     [],
   );
-  return <SkiaPictureView ref={view} colorSpace="srgb" style={StyleSheet.absoluteFill} />;
+  return (
+    <SkiaPictureView ref={view} testID="drawing-picture" colorSpace="srgb" style={StyleSheet.absoluteFill} />
+  );
 }

@@ -1,0 +1,184 @@
+import { Skia } from '@shopify/react-native-skia';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef, Profiler } from 'react';
+import { AppState } from 'react-native';
+import { GestureHandlerRootView, PointerType } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { DrawingSurface } from '..';
+import { paintCanvas } from '../../../../test-support/native/paintCanvas';
+import { renderPng } from '../../../canvas/renderPicture';
+import { createSoloDrawing } from '../../../sync/drawing';
+import { newId } from '../../../utils/newId';
+
+// At 1x a point on this screen is four canvas units, and the page begins at (4, 4).
+const LAYOUT = { width: 520, height: 520 };
+const RED = [255, 0, 0, 255];
+const WHITE = [255, 255, 255, 255];
+const BLACK = [0, 0, 0, 255];
+const BOX = { shapes: [{ d: 'M400 400H1200V1200H400Z', width: 24, fill: 'paper' }] };
+const TOUCH_EVENTS = { down: 1, move: 2, up: 3 };
+
+let drawing, brush, surface, onRender;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  drawing = createSoloDrawing({ newId });
+  brush = { tool: 'pen', color: '#FF0000', size: 40 };
+  surface = createRef();
+  onRender = jest.fn();
+});
+afterEach(() => jest.useRealTimers());
+
+const wait = (milliseconds = 50) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+const layOut = (layout) =>
+  fireEvent(screen.getByTestId('drawing-surface'), 'layout', { nativeEvent: { layout } });
+const strokes = () => drawing.store.getState().strokes;
+
+async function open(props) {
+  await render(
+    <GestureHandlerRootView>
+      <Profiler id="surface" onRender={onRender}>
+        <DrawingSurface
+          ref={surface}
+          drawing={drawing}
+          getBrush={() => brush}
+          onUndo={drawing.undo}
+          {...props}
+        />
+      </Profiler>
+    </GestureHandlerRootView>,
+  );
+  await layOut(LAYOUT);
+}
+
+// The event that gesture-handler's native side sends. Each point is a finger.
+function touch(type, ...points) {
+  const { handlerTag, detectorCallbacks } = getByGestureTestId('drawing-gesture');
+  const touches = points.map(([x, y], id) => ({ id, x, y }));
+  const nativeEvent = {
+    handlerTag,
+    eventType: TOUCH_EVENTS[type],
+    pointerType: PointerType.TOUCH,
+    changedTouches: touches,
+    allTouches: touches,
+  };
+  return act(() => detectorCallbacks.jsEventHandler({ nativeEvent }));
+}
+
+async function swipe(from, to) {
+  await touch('down', ...from);
+  await touch('move', ...to);
+  await touch('up', ...to);
+}
+
+const line = (from, to) => swipe([from], [to]);
+const tap = (...points) => swipe(points, points);
+
+async function colorsAt(...points) {
+  await wait();
+  const at = await paintCanvas(screen.getByTestId('drawing-picture'), LAYOUT);
+  return points.map((point) => at(...point));
+}
+
+test('a line shows under the moving finger with no React render, and stays when it lifts', async () => {
+  await open({ partnerName: 'Ben' });
+  await wait();
+  onRender.mockClear();
+  await touch('down', [100, 100]);
+  await touch('move', [300, 100]);
+  expect(await colorsAt([200, 100], [200, 120])).toEqual([RED, WHITE]);
+  await touch('up', [300, 100]);
+  expect(await colorsAt([200, 100], [200, 120])).toEqual([RED, WHITE]);
+  expect(strokes()).toHaveLength(1);
+  expect(onRender).not.toHaveBeenCalled();
+});
+
+test('a two-finger tap undoes', async () => {
+  await open();
+  await line([100, 100], [300, 100]);
+  await tap([200, 300], [260, 300]);
+  expect(await colorsAt([200, 100], [200, 300])).toEqual([WHITE, WHITE]);
+});
+
+test('on a sketch, fill and Stay inside keep to the lines, and the eraser spares them', async () => {
+  await open({ sketch: BOX });
+  brush = { ...brush, stayInside: true };
+  await line([50, 150], [500, 150]);
+  expect(await colorsAt([70, 150], [200, 150], [400, 150])).toEqual([RED, WHITE, RED]);
+
+  brush = { ...brush, tool: 'fill' };
+  await tap([200, 200]);
+  expect(await colorsAt([290, 290], [320, 290])).toEqual([RED, WHITE]);
+
+  brush = { ...brush, tool: 'eraser', stayInside: false };
+  await touch('down', [200, 250]);
+  await touch('move', [400, 250]);
+  expect(await colorsAt([250, 250], [304, 250])).toEqual([WHITE, BLACK]);
+});
+
+test('a pinch zooms, says what is out of view, and is undone by resetView', async () => {
+  const onZoom = jest.fn();
+  await open({ onZoom });
+  await tap([30, 30]);
+  // prettier-ignore
+  await swipe([[240, 260], [280, 260]], [[180, 260], [340, 260]]);
+  expect(onZoom).toHaveBeenLastCalledWith(4);
+  expect(surface.current.isOnScreen(strokes()[0])).toBe(false);
+
+  surface.current.resetView();
+  await wait(300);
+  expect(onZoom).toHaveBeenLastCalledWith(1);
+  expect(await colorsAt([30, 30])).toEqual([RED]);
+});
+
+test('the picture follows a change of layout', async () => {
+  await open();
+  await tap([132, 132]);
+  await layOut({ width: 520, height: 264 });
+  expect(await colorsAt([196, 68], [140, 132])).toEqual([RED, WHITE]);
+});
+
+test.each([
+  ['the screen is left', () => screen.unmount()],
+  [
+    'the app goes to the background',
+    () => act(() => AppState.addEventListener.mock.lastCall[1]('background')),
+  ],
+])('a line in progress is kept when %s', async (_, interrupt) => {
+  await open();
+  await touch('down', [100, 100]);
+  await touch('move', [300, 100]);
+  await interrupt();
+  expect(strokes()).toHaveLength(1);
+});
+
+test('the thumbnail has a stroke that no frame has shown yet', async () => {
+  await open();
+  await wait();
+  await line([100, 260], [400, 260]);
+  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(surface.current.thumbnailPng(256)));
+  const middle = (128 * 256 + 128) * 4;
+  expect([...image.readPixels().subarray(middle, middle + 4)]).toEqual(RED);
+});
+
+test('a long replay hides behind the saved picture, and can be drawn on', async () => {
+  const dot = (color) => ({ tool: 'pen', color, size: 60, points: [[1024, 1024, 0]] });
+  const saved = await renderPng(Skia, { strokes: [dot('#000000')], size: 256 });
+  jest.spyOn(Skia.Data, 'fromURI').mockResolvedValue(Skia.Data.fromBytes(saved));
+  drawing.store.setState({
+    strokes: Array.from({ length: 300 }, () => ({ ...dot('#FF0000'), id: newId() })),
+  });
+  // A phone so slow that each frame has time for one step.
+  let clock = 0;
+  const slowness = jest.spyOn(performance, 'now').mockImplementation(() => (clock += 30));
+
+  await open({ placeholderUri: 'file:///thumbnail.png' });
+  await touch('down', [100, 100]);
+  await wait(200);
+  expect(await colorsAt([260, 260], [100, 100])).toEqual([BLACK, RED]);
+  expect(screen.getByLabelText('Loading the drawing')).toBeOnTheScreen();
+
+  slowness.mockRestore();
+  expect(await colorsAt([260, 260], [100, 100])).toEqual([RED, RED]);
+  expect(screen.queryByLabelText('Loading the drawing')).toBeNull();
+});
