@@ -27,7 +27,7 @@ export function Tabs() {
         headerShown: false,
         tabBarActiveTintColor: colors.accentText,
         tabBarInactiveTintColor: colors.muted,
-        tabBarLabelStyle: { fontSize: type.caption.fontSize },
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: type.caption.fontSize },
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}
     >

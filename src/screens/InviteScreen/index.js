@@ -44,11 +44,7 @@ function Body({ invite }) {
 function Invite({ sketchId }) {
   const invite = useInviteState(sketchId);
   const banner = invite.phase === 'open' && invite.isOutOfTouch && (
-    <Banner
-      tone="warning"
-      icon={WifiOff}
-      text="No connection. Your code still works, and we'll keep checking."
-    />
+    <Banner tone="warning" icon={WifiOff} text="No connection. Your code still works." />
   );
   return (
     <Screen back scroll narrow title="Invite" banner={banner}>

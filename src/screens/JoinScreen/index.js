@@ -23,7 +23,7 @@ function Join({ linkedCode, sketchId }) {
   return (
     <Screen back scroll narrow title="Join" banner={banner}>
       {state.isFromLink ? (
-        <Intro title="You're invited to draw" hint="Tap Join to share a canvas with whoever sent this." />
+        <Intro title="You're invited to draw" hint="Tap Join to start your shared canvas." />
       ) : (
         <Intro title="Enter your partner's code" hint="It is on their Invite screen." />
       )}

@@ -47,7 +47,7 @@ export function useJoinState({ linkedCode = '', sketchId }) {
 
   return {
     code: form.text,
-    error: form.error,
+    error: existingPair ? 'That code has already been used. You two are paired.' : form.error,
     isFromLink: Boolean(codeFromLink),
     isBusy: form.isBusy || isOpening,
     existingPartnerName: existingPair?.partner.displayName,

@@ -17,13 +17,7 @@ import { useTogetherState } from './useTogetherState';
 function ConnectionBanner({ hub }) {
   if (!hub.isSignedIn || !hub.pairs) return null;
   if (!hub.isOnline) {
-    return (
-      <Banner
-        tone="warning"
-        icon={WifiOff}
-        text="You are offline. What you draw is sent when you are back."
-      />
-    );
+    return <Banner tone="warning" icon={WifiOff} text="You are offline. You can still draw." />;
   }
   if (!hub.hasFailed) return null;
   const retry = { label: 'Try again', busy: hub.isRefreshing, onPress: hub.refresh };
@@ -33,11 +27,7 @@ function ConnectionBanner({ hub }) {
 function NoPairs({ hub }) {
   if (hub.pairs) {
     return (
-      <EmptyState
-        icon={Users}
-        title="No partners yet"
-        hint="Invite someone, or join with the code they gave you."
-      />
+      <EmptyState icon={Users} title="No partners yet" hint="Invite someone, or join with their code." />
     );
   }
   if (!hub.hasFailed) return <Loading text="Finding your partners…" />;

@@ -11,7 +11,7 @@ import { styles } from '../styles';
 dayjs.extend(relativeTime);
 
 // Always "ago", even on a phone whose clock runs behind the server's.
-const lastDrawn = ({ lastActiveAt }) => `Drew ${dayjs(lastActiveAt).fromNow(true)} ago`;
+const lastActive = ({ lastActiveAt }) => `Active ${dayjs(lastActiveAt).fromNow(true)} ago`;
 
 export function PairRow({ pair, knowsPresence, onOpen, onUnpair }) {
   const { displayName, online } = pair.partner;
@@ -26,12 +26,10 @@ export function PairRow({ pair, knowsPresence, onOpen, onUnpair }) {
       >
         <Avatar user={pair.partner} />
         <View style={styles.partnerWords}>
-          <Text numberOfLines={2} style={styles.name}>
-            {displayName}
-          </Text>
+          <Text style={styles.name}>{displayName}</Text>
           <View style={styles.status}>
             {knowsPresence && <PresenceDot online={online} />}
-            <Text style={styles.statusText}>{knowsPresence ? presence : lastDrawn(pair)}</Text>
+            <Text style={styles.statusText}>{knowsPresence ? presence : lastActive(pair)}</Text>
           </View>
         </View>
       </Pressable>

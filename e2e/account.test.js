@@ -1,0 +1,136 @@
+const { eventually, setUpWorld } = require('./support');
+
+const world = setUpWorld();
+
+async function arrivePaired(path) {
+  const [account, partner] = await Promise.all(['Ann', 'Ben'].map(world.server.createAccount));
+  await world.server.createPair(account, partner);
+  const ann = await world.person({ account, path });
+  return { ann, partner };
+}
+
+const storedOn = ({ page }) => page.evaluate(() => JSON.stringify(localStorage));
+const statusOfCallBy = async (account) => (await account.call('GET', '/pairs')).status;
+
+test('sign-in explains each mistake in place, asks for a name once, and returns to what opened it', async () => {
+  const ann = await world.person();
+  await ann.text('Draw together').tap();
+  await ann.field('E-mail').fill('ann@');
+  await ann.press('Send code');
+  await ann.text(/^Enter an e-mail address/).waitFor();
+
+  await ann.field('E-mail').fill('amn@example.com');
+  await ann.press('Send code');
+  await ann.press('Change address');
+  expect(await ann.field('E-mail').inputValue()).toBe('amn@example.com');
+  await ann.field('E-mail').fill(' Ann@Example.com');
+  await ann.press('Send code');
+
+  const firstCode = await world.server.signInCode('ann@example.com');
+  await ann.field('Code from the e-mail').fill(firstCode === '000000' ? '111111' : '000000');
+  await ann.text(/^That code is not right/).waitFor();
+  await ann.press('Resend code');
+  await ann.text('A new code is on its way').waitFor();
+  await ann.field('Code from the e-mail').fill(await world.server.signInCode('ann@example.com'));
+
+  await ann.press('Continue');
+  await ann.text('Enter a name.').waitFor();
+  await ann.field('Your name').fill('Ann');
+  await ann.press('Continue');
+  await ann.text('No partners yet').waitFor();
+
+  await ann.press('Settings', 'tab');
+  await ann.press('Sign out');
+  await ann.press('Sign in');
+  await ann.signIn({ email: 'ann@example.com' });
+  await ann.button('Display name, Ann').waitFor();
+});
+
+test('a server that never answers is given up on, and the address stays for another try', async () => {
+  const ann = await world.person({ path: '/sign-in' });
+  await ann.page.route('**/auth/request', () => {}, { times: 1 });
+  await ann.field('E-mail').fill('slow@example.com');
+  await ann.press('Send code');
+  await ann.text("Can't reach the server, try again").waitFor();
+  await ann.press('Send code');
+  await ann.text(/^We sent a code to slow@example.com/).waitFor();
+});
+
+test('a new name reaches the partner and outlasts a restart, and one that fails to save stays in the field', async () => {
+  const { ann, partner } = await arrivePaired('/settings');
+  await ann.press('Display name, Ann');
+  await ann.field('Your name').fill('x'.repeat(31));
+  await ann.press('Save');
+  await ann.text('A name can have at most 30 characters.').waitFor();
+
+  await ann.goOffline();
+  await ann.field('Your name').fill('Annie 🎨');
+  await ann.press('Save');
+  await ann.text("Can't reach the server, try again").waitFor();
+  await ann.goOnline();
+  await ann.press('Save');
+  await ann.button('Display name, Annie 🎨').waitFor();
+
+  await ann.reload();
+  await ann.button('Display name, Annie 🎨').waitFor();
+  expect((await partner.call('GET', '/pairs')).body[0].partner.displayName).toBe('Annie 🎨');
+});
+
+test('signing out ends the token and leaves neither it nor the partners on the device', async () => {
+  const { ann } = await arrivePaired('/together');
+  await ann.text('Ben').waitFor();
+  expect(await storedOn(ann)).toContain('Ben');
+
+  await ann.press('Settings', 'tab');
+  await ann.press('Sign out');
+  await eventually(async () => expect(await statusOfCallBy(ann.account)).toBe(401));
+  expect(await storedOn(ann)).not.toContain('Ben');
+  expect(await storedOn(ann)).not.toContain(ann.account.token);
+});
+
+test('a token that the server refuses leads to Sign-in, and from there back', async () => {
+  const { ann } = await arrivePaired('/');
+  await ann.account.call('POST', '/auth/sign-out');
+  await ann.press('Together', 'tab');
+  await ann.text(/^Your sign-in has ended/).waitFor();
+  await ann.signIn({ email: ann.account.email });
+  await ann.text('Ben').waitFor();
+});
+
+test('deleting the account asks first, then removes it for the partner too', async () => {
+  const { ann, partner } = await arrivePaired('/settings');
+  await ann.press('Delete account');
+  await ann.press('Cancel');
+  expect(await statusOfCallBy(ann.account)).toBe(200);
+
+  await ann.press('Delete account');
+  await ann.press('Delete');
+  await ann.text('Account deleted').waitFor();
+  await ann.button('Sign in').waitFor();
+  expect(await statusOfCallBy(ann.account)).toBe(401);
+  expect((await partner.call('GET', '/pairs')).body).toEqual([]);
+});
+
+test('someone who is signed in makes no call to the server while drawing alone', async () => {
+  const { ann } = await arrivePaired('/together');
+  await ann.text('Ben').waitFor();
+  await ann.page.clock.install();
+  await ann.press('Home', 'tab');
+  await ann.text('New drawing').waitFor();
+
+  const calls = [];
+  ann.page.on('request', (request) => request.headers().authorization && calls.push(request.url()));
+  ann.page.on('websocket', (socket) => calls.push(socket.url()));
+  await ann.goOffline();
+  await ann.goOnline();
+  await ann.page.clock.fastForward('01:00');
+  await ann.reload();
+  await ann.text('Color a sketch').tap();
+  await ann.page.getByTestId('sketch-card').first().tap();
+  await ann.press('Alone');
+  await ann.page.getByTestId('drawing-surface').waitFor();
+  await ann.page.clock.fastForward('01:00');
+  await ann.press('Back');
+
+  expect(calls).toEqual([]);
+});
