@@ -3,4 +3,5 @@ module.exports = {
   ...require('./events'),
   ...require('./text'),
   ...require('./invitationCode'),
+  ...require('./sketchId'),
 };

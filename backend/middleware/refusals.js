@@ -1,0 +1,26 @@
+const { isDatabaseOutage } = require('../config/database');
+const { Refusal } = require('../utils/refusal');
+
+function toRefusal(error) {
+  if (error instanceof Refusal) return error;
+  // Express and its body parser give their errors a status.
+  if (error.status === 413) return new Refusal('too_large');
+  if (error.status === 404) return new Refusal('not_found');
+  if (error.status >= 400 && error.status < 500) return new Refusal('invalid');
+  return new Refusal(isDatabaseOutage(error) ? 'unavailable' : 'server_error');
+}
+
+function refuseUnknownPath() {
+  throw new Refusal('not_found');
+}
+
+const sendRefusal = (logger) => (error, request, response, next) => {
+  if (response.headersSent) return next(error);
+  const { status, body } = toRefusal(error);
+  // The route's pattern, since a path can hold an invitation code.
+  if (status >= 500)
+    logger.error({ err: error.cause ?? error, route: request.route?.path }, 'A request failed');
+  response.status(status).json(body);
+};
+
+module.exports = { refuseUnknownPath, sendRefusal };

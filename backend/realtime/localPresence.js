@@ -1,0 +1,44 @@
+// Who has a socket on this server, or called it lately. None of its calls ever rejects.
+function createLocalPresence({ onlineAfterCallMs }) {
+  const places = new Map();
+  const calledAt = new Map();
+
+  const hasCalled = (userId) => Date.now() - (calledAt.get(userId) ?? -Infinity) < onlineAfterCallMs;
+
+  return {
+    // One socket's place on a session. Leaving without having entered does nothing.
+    place(userId, sessionId) {
+      const place = {
+        sessionId,
+        async enter() {
+          places.set(userId, (places.get(userId) ?? new Set()).add(place));
+        },
+        async leave() {
+          places.get(userId)?.delete(place);
+          if (places.get(userId)?.size === 0) places.delete(userId);
+        },
+      };
+      return place;
+    },
+
+    noteCall(userId) {
+      calledAt.set(userId, Date.now());
+    },
+
+    // For each user: the session of each open socket, and whether they count as online.
+    async find(userIds) {
+      return new Map(
+        userIds.map((userId) => {
+          const sessionIds = [...(places.get(userId) ?? [])].map((place) => place.sessionId);
+          return [userId, { sessionIds, online: sessionIds.length > 0 || hasCalled(userId) }];
+        }),
+      );
+    },
+
+    async refresh() {
+      for (const userId of calledAt.keys()) if (!hasCalled(userId)) calledAt.delete(userId);
+    },
+  };
+}
+
+module.exports = { createLocalPresence };

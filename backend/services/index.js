@@ -1,0 +1,21 @@
+const { createAccounts } = require('./accounts');
+const { createInvitations } = require('./invitations');
+const { createMailer } = require('./mailer');
+const { createPairs } = require('./pairs');
+const { createSessions } = require('./sessions');
+const { createSignInCodes } = require('./signInCodes');
+const { createSignIns } = require('./signIns');
+
+function createServices(parts) {
+  const pairs = createPairs(parts);
+  return {
+    pairs,
+    accounts: createAccounts(parts),
+    invitations: createInvitations({ ...parts, pairs }),
+    sessions: createSessions(parts),
+    signInCodes: createSignInCodes({ ...parts, mailer: createMailer(parts) }),
+    signIns: createSignIns(parts),
+  };
+}
+
+module.exports = { createServices };
