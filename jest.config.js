@@ -1,11 +1,24 @@
-const ES_MODULE_PACKAGES = ['fast-check', 'pure-rand', 'uuid', 'expo/virtual'];
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
-const compileOnly = (packages) => [`/node_modules/(?!(${packages.join('|')})/)`];
+// Packages that Jest must compile, since they ship no CommonJS.
+const ES_MODULE_PACKAGES = ['fast-check/', 'uuid/', 'expo/virtual/'];
+const NATIVE_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation/',
+  'standard-navigation/',
+  '@sentry/',
+  '@shopify/react-native-skia/',
+  '@gorhom/',
+  'lucide-react-native/',
+];
+
+const compileOnly = (packages) => `/node_modules/(?!${packages.join('|')})`;
 const babel = ['babel-jest', { presets: ['babel-preset-expo'] }];
 
 const shared = {
   modulePathIgnorePatterns: ['<rootDir>/(\\.node|\\.expo|dist|ios|android|e2e/output)/'],
-  transformIgnorePatterns: compileOnly(ES_MODULE_PACKAGES),
+  transformIgnorePatterns: [compileOnly(ES_MODULE_PACKAGES)],
 };
 
 const server = {
@@ -23,4 +36,36 @@ const logic = {
   transform: { '\\.js$': babel },
 };
 
-module.exports = { projects: [server, logic], testTimeout: 60_000 };
+// The presets' watch plugins and `passWithNoTests` are not allowed inside a project.
+const phone = (displayName, { watchPlugins, passWithNoTests, ...preset }) => ({
+  ...preset,
+  ...shared,
+  displayName,
+  testMatch: ['<rootDir>/{src,test-support}/**/*.native.test.js'],
+  testEnvironment: '<rootDir>/test-support/native/environment.js',
+  resolver: 'react-native-reanimated/jest/resolver',
+  transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+  transformIgnorePatterns: [
+    compileOnly([...ES_MODULE_PACKAGES, ...NATIVE_PACKAGES]),
+    '/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/',
+  ],
+  setupFiles: [
+    ...preset.setupFiles,
+    '@shopify/react-native-skia/jestSetup.js',
+    'react-native-gesture-handler/jestSetup.js',
+    '<rootDir>/test-support/native/setup.js',
+  ],
+});
+
+const browser = {
+  ...shared,
+  displayName: 'browser',
+  testMatch: ['<rootDir>/e2e/*.test.js'],
+  transform: {},
+  globalSetup: '<rootDir>/e2e/support/globalSetup.js',
+};
+
+module.exports = {
+  projects: [server, logic, phone('ios', getIOSPreset()), phone('android', getAndroidPreset()), browser],
+  testTimeout: 60_000,
+};

@@ -1,0 +1,7 @@
+const { ensureChromium } = require('./chromium');
+const { ensureWebBuild } = require('./webBuild');
+
+module.exports = () => {
+  ensureChromium();
+  ensureWebBuild();
+};

@@ -1,0 +1,22 @@
+const { spawnSync } = require('node:child_process');
+const fs = require('node:fs');
+const path = require('node:path');
+
+const ROOT = path.resolve(__dirname, '../..');
+
+/** The full path of the first of these programs that is on the PATH. */
+function findProgram(...names) {
+  const folders = process.env.PATH.split(path.delimiter);
+  const suffix = process.platform === 'win32' ? '.exe' : '';
+  return names
+    .flatMap((name) => folders.map((folder) => path.join(folder, name + suffix)))
+    .find(fs.existsSync);
+}
+
+/** Runs a program in the project's folder, and throws if it fails. */
+function run(program, args, options) {
+  const { status, error } = spawnSync(program, args, { cwd: ROOT, stdio: 'inherit', ...options });
+  if (status !== 0) throw new Error(`Failed: ${program} ${args.join(' ')}`, { cause: error });
+}
+
+module.exports = { ROOT, findProgram, run };

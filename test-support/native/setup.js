@@ -1,0 +1,35 @@
+// Most fakes replace only a library's native half, so its own JavaScript and argument checks still run.
+jest.mock('@react-native-async-storage/async-storage/lib/commonjs/RCTAsyncStorage', () =>
+  require('../fakes/asyncStorage'),
+);
+jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeModule', () =>
+  require('../fakes/netInfo'),
+);
+jest.mock('../../node_modules/expo-clipboard/build/ExpoClipboard', () => require('../fakes/clipboard'));
+jest.mock('../../node_modules/expo-constants/build/ExponentConstants', () => require('../fakes/constants'));
+jest.mock('../../node_modules/expo-crypto/build/ExpoCrypto', () => require('../fakes/crypto'));
+jest.mock('../../node_modules/expo-secure-store/build/ExpoSecureStore', () =>
+  require('../fakes/secureStore'),
+);
+
+jest.mock('expo-file-system', () => require('../fakes/fileSystem'));
+jest.mock('expo-media-library', () => require('../fakes/mediaLibrary'));
+jest.mock('expo-sharing', () => require('../fakes/sharing'));
+jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings');
+
+// Skia's own mock makes SkiaPictureView a plain View. The real class over a fake registry shows pictures.
+globalThis.SkiaViewApi = require('../fakes/skiaView').SkiaViewApi;
+jest.mock('@shopify/react-native-skia', () => ({
+  ...require('@shopify/react-native-skia/lib/module/mock').Mock(global.CanvasKit),
+  ...require('@shopify/react-native-skia/lib/module/views/SkiaPictureView'),
+}));
+jest.mock(
+  '@shopify/react-native-skia/lib/module/specs/SkiaPictureViewNativeComponent',
+  () => 'SkiaPictureView',
+);
