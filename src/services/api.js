@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create, isAxiosError } from 'axios';
 import { serverUrl } from '../config/server';
 
 const TIMEOUT_MS = 10_000;
@@ -14,7 +14,7 @@ export class ApiError extends Error {
   }
 }
 
-const http = axios.create({ baseURL: serverUrl, timeout: TIMEOUT_MS });
+const http = create({ baseURL: serverUrl, timeout: TIMEOUT_MS });
 
 let credentials = null;
 
@@ -32,7 +32,7 @@ async function call(method, url, data) {
   try {
     response = await http.request({ method, url, data, headers });
   } catch (error) {
-    if (!axios.isAxiosError(error)) throw error;
+    if (!isAxiosError(error)) throw error;
     const { error: reason, message, ...details } = error.response?.data ?? {};
     if (!reason || !message) throw unreachable();
     const { status } = error.response;
