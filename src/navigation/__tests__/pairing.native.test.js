@@ -4,6 +4,7 @@ import { Linking, Share } from 'react-native';
 import { spawnServer } from '../../../backend/testing/serverProcess';
 import { storage } from '../../../test-support/fakes/asyncStorage';
 import { keychain } from '../../../test-support/fakes/secureStore';
+import { queryClient } from '../../services/queryClient';
 
 // The phone's XMLHttpRequest is native, so axios reaches the real server through Node.
 jest.mock('axios', () => jest.requireActual('../../../node_modules/axios/dist/node/axios.cjs'));
@@ -23,7 +24,11 @@ beforeAll(async () => {
   ({ signOut } = require('../../stores/accountStore'));
 });
 afterEach(() => act(signOut));
-afterAll(() => server.stop());
+afterAll(() => {
+  // Cached queries hold timers that would keep Jest running.
+  queryClient.clear();
+  return server.stop();
+});
 
 const press = async (name) => user.press(await screen.findByRole('button', { name }, PATIENCE));
 const field = (label) => screen.findByLabelText(label, undefined, PATIENCE);
