@@ -1,0 +1,188 @@
+const fs = require('node:fs');
+const format1 = require('../test-support/fixtures/artworks-format-1.json');
+const { eventually, readPicture, setUpWorld } = require('./support');
+const { storeArtworks, withStoredArtworks } = require('./support/storedArtworks');
+
+const world = setUpWorld();
+
+const cardOf = (person, title) => person.page.getByRole('button', { name: `${title}, ` });
+
+const expectCards = (person, titles) =>
+  eventually(async () => {
+    const texts = await person.page.getByTestId('artwork-card').filter({ visible: true }).allInnerTexts();
+    expect(texts.map((text) => text.trim().split('\n')[0])).toEqual(titles);
+  });
+
+async function personWith(artworks, path) {
+  const person = await world.person();
+  await storeArtworks(person.page, artworks);
+  await person.open(path);
+  return person;
+}
+
+async function downloadFrom(person, buttonName) {
+  const [download] = await Promise.all([person.page.waitForEvent('download'), person.press(buttonName)]);
+  const bytes = fs.readFileSync(await download.path());
+  return { name: download.suggestedFilename(), bytes, size: [16, 20].map((at) => bytes.readUInt32BE(at)) };
+}
+
+test('Home shows the five latest artworks, and Gallery all of them, or one kind', async () => {
+  const titles = ['One', 'Two', 'Three', 'Four', 'Five', 'Six'];
+  const ann = await personWith(
+    titles.map((title, index) => ({ id: title, title, kind: index % 3 ? 'solo' : 'shared' })),
+  );
+  await expectCards(ann, ['Six', 'Five', 'Four', 'Three', 'Two']);
+
+  await ann.open('/gallery');
+  await expectCards(ann, titles.toReversed());
+  await ann.press('Shared', 'radio');
+  await expectCards(ann, ['Four', 'One']);
+  await ann.press('Solo', 'radio');
+  await expectCards(ann, ['Six', 'Five', 'Three', 'Two']);
+});
+
+test('Home says when the device is offline, and Draw together leads through Sign-in to the hub', async () => {
+  const ann = await world.person();
+  const banner = ann.page.getByText('You are offline');
+  await ann.goOffline();
+  await banner.waitFor();
+  await ann.goOnline();
+  await banner.waitFor({ state: 'hidden' });
+
+  await ann.press('Draw together');
+  await ann.signIn({ email: 'home@example.com', name: 'Ann' });
+  await ann.button('Invite').waitFor();
+});
+
+test('a new title is checked, shows in Gallery at once, and is only text in a file name', async () => {
+  const ann = await personWith([{ id: 'a', title: 'Old' }], '/gallery');
+  await cardOf(ann, 'Old').tap();
+  await ann.press('Rename');
+  for (const [typed, problem] of [
+    ['  ', 'Enter a title.'],
+    ['x'.repeat(61), 'A title can have at most 60 characters.'],
+  ]) {
+    await ann.field('Title').fill(typed);
+    await ann.press('Save');
+    await ann.text(problem).waitFor();
+  }
+  await ann.field('Title').fill(' ../<b>Sun</b> ');
+  await ann.press('Save');
+  await ann.role('heading', '../<b>Sun</b>').waitFor();
+
+  expect(await downloadFrom(ann, 'Share')).toMatchObject({ name: 'b Sun b.png', size: [2048, 2048] });
+  await ann.press('Back');
+  await expectCards(ann, ['../<b>Sun</b>']);
+});
+
+test('Continue editing adds to the same artwork, and its preview follows', async () => {
+  const ann = await personWith([{ id: 'a', title: 'Mine', strokeCount: 3 }], '/gallery');
+  const preview = ann.page.getByRole('img', { name: 'Preview of Mine' });
+  const previewPicture = async () => {
+    await ann.page.getByTestId('sharp-preview').waitFor();
+    return readPicture(await preview.screenshot());
+  };
+  await cardOf(ann, 'Mine').tap();
+  expect((await previewPicture()).isInkedAt(1024, 1980)).toBe(false);
+
+  await ann.press('Continue editing');
+  await eventually(async () => expect((await ann.picture()).inkedShare()).toBeGreaterThan(0));
+  await ann.touch.stroke([
+    [600, 1980],
+    [1400, 1980],
+  ]);
+  await ann.press('Back');
+
+  await eventually(async () => expect((await previewPicture()).isInkedAt(1024, 1980)).toBe(true));
+  await ann.press('Back');
+  await expectCards(ann, ['Mine']);
+});
+
+test('a 2× export of a format 1 artwork holds every tool and the sketch, on white, and nothing undone', async () => {
+  const ann = await world.person();
+  const copyFiles = async ({ files }, texts) => {
+    for (const [path, text] of Object.entries(texts)) {
+      const data = path.endsWith('.png') ? Uint8Array.from(atob(text), (c) => c.charCodeAt(0)) : text;
+      await files.createFile(...path.split('/'), data);
+    }
+  };
+  await withStoredArtworks(ann.page, copyFiles, format1.files);
+  await ann.open('/gallery');
+
+  await cardOf(ann, 'Every tool 🌻').tap();
+  const { bytes, size } = await downloadFrom(ann, 'Export PNG 2×');
+  const picture = readPicture(bytes);
+  const isInkedAround = (y) =>
+    Array.from({ length: 50 }, (_, x) => picture.isInkedAt(900 + x, y)).includes(true);
+  expect(size).toEqual([4096, 4096]);
+  expect({
+    paper: picture.colorAt(20, 20),
+    pen: picture.colorAt(600, 200),
+    erased: picture.colorAt(1024, 200),
+    markerPencilSpray: [400, 600, 800].map(isInkedAround),
+    fill: picture.colorAt(1400, 1500),
+    insideRegion: picture.colorAt(1400, 1300),
+    outsideRegion: picture.colorAt(600, 1300),
+    undone: [1000, 1900].map(isInkedAround),
+    unsent: picture.colorAt(600, 1800),
+  }).toEqual({
+    paper: '#FFFFFF',
+    pen: '#E74C3C',
+    erased: '#FFFFFF',
+    markerPencilSpray: [true, true, true],
+    fill: '#27AE60',
+    insideRegion: '#FFD93D',
+    outsideRegion: '#FFFFFF',
+    undone: [false, false],
+    unsent: '#FF2D78',
+  });
+
+  await ann.press('Back');
+  await cardOf(ann, 'Daisy').tap();
+  expect(readPicture((await downloadFrom(ann, 'Share')).bytes).shareOf('#000000')).toBeGreaterThan(0.01);
+});
+
+test('a damaged artwork says so, can be deleted, and hides no other', async () => {
+  const ann = await personWith([{ id: 'a', title: 'Whole' }]);
+  await withStoredArtworks(ann.page, ({ files }) => files.createFile('b', '1.save.json', '{"form'));
+  await ann.open('/gallery');
+  await cardOf(ann, 'Can’t be opened').tap();
+  await ann.page.getByText('file is damaged').waitFor();
+
+  await ann.press('Delete');
+  await ann.press('Delete artwork');
+  await expectCards(ann, ['Whole']);
+});
+
+test('of two tabs that save different strokes at the same moment, one wins whole and one is told', async () => {
+  const ann = await personWith([{ id: 'a', title: 'Both', strokeCount: 3 }]);
+  const tabs = [ann.page, await ann.context.newPage()];
+  await tabs[1].goto('/health');
+  const saveFrom = async ({ saveArtwork, contentOf, sampleStroke }, hand) => {
+    const strokes = Array.from({ length: 1500 }, (_, at) =>
+      sampleStroke(at + 1, { hand: at < 3 ? 0 : hand }),
+    );
+    return saveArtwork({ id: 'a', kind: 'solo', content: contentOf(strokes) }).then(
+      () => strokes.at(-1).id,
+      (error) => error.name,
+    );
+  };
+  const outcomes = await Promise.all(tabs.map((tab, index) => withStoredArtworks(tab, saveFrom, index + 1)));
+
+  const lastStored = async ({ loadArtwork }) => (await loadArtwork('a')).content.strokes.at(-1).id;
+  expect(outcomes.sort()).toEqual([await withStoredArtworks(ann.page, lastStored), 'StaleArtworkError']);
+});
+
+test('a browser that is out of storage says so and keeps the last save', async () => {
+  const ann = await world.person();
+  // Before the first write, because Chromium remembers for a while how much room it found.
+  await ann.devTools.send('Storage.overrideQuotaForOrigin', { origin: ann.link.url, quotaSize: 150_000 });
+  await storeArtworks(ann.page, [{ id: 'a', title: 'Kept', strokeCount: 3 }]);
+  const outcome = await withStoredArtworks(ann.page, async ({ saveArtwork, loadArtwork, sampleContent }) => {
+    const failure = await saveArtwork({ id: 'a', kind: 'solo', content: sampleContent(2000) }).catch(
+      (e) => e,
+    );
+    return [failure.name, (await loadArtwork('a')).content.strokes.length];
+  });
+  expect(outcome).toEqual(['StorageFullError', 3]);
+});

@@ -1,0 +1,100 @@
+import { Skia } from '@shopify/react-native-skia';
+import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import App from '../../../../App';
+import { storage } from '../../../../test-support/fakes/asyncStorage';
+import { disk } from '../../../../test-support/fakes/fileSystem';
+import { photos } from '../../../../test-support/fakes/mediaLibrary';
+import { shareSheet } from '../../../../test-support/fakes/sharing';
+import { sampleContent } from '../../../../test-support/sampleArtworks';
+import { saveArtwork } from '../../../services/artworks';
+import { queryClient } from '../../../services/queryClient';
+
+const PATIENCE = { timeout: 40_000 };
+
+const press = async (name) => userEvent.press(await screen.findByRole('button', { name }, PATIENCE));
+const see = (text) => screen.findByText(text, {}, PATIENCE);
+const widthOf = ({ bytes }) => bytes.readUInt32BE(16);
+const setSystemVersion = (version) => jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+
+async function sharedPicture() {
+  await waitFor(() => expect(shareSheet.shared).toHaveLength(1), PATIENCE);
+  return shareSheet.shared[0];
+}
+
+beforeEach(async () => {
+  disk.reset({ system: Platform.OS });
+  storage.entries.clear();
+  photos.reset();
+  shareSheet.reset();
+  // The last Android that asks before an app adds a photo.
+  if (Platform.OS === 'android') setSystemVersion(29);
+
+  await saveArtwork({ id: 'a', title: 'Sun / moon', kind: 'solo', content: sampleContent(3) });
+  await render(<App />);
+  await press('Sun / moon, Solo · today');
+  await screen.findByTestId('sharp-preview', {}, PATIENCE);
+});
+
+afterEach(() => {
+  queryClient.clear();
+  jest.restoreAllMocks();
+});
+
+test('a 4× export asks only to add photos, and writes an 8192-pixel PNG to Photos', async () => {
+  await press('Export PNG 4×');
+  await see('Saved to Photos');
+  expect(photos.requests).toEqual([{ writeOnly: true }]);
+  expect(photos.saved.map(widthOf)).toEqual([8192]);
+  expect(decodeURIComponent(photos.saved[0].uri)).toMatch(/\/Caches\/.*\/Sun moon 4x\.png$/);
+});
+
+test('when Photos is refused, a message offers the share sheet with the same picture', async () => {
+  photos.reset({ answer: 'denied' });
+  await press('Export PNG 2×');
+  await see('Can’t save to Photos');
+  await press('Share instead');
+  expect(widthOf(await sharedPicture())).toBe(4096);
+  expect(photos.saved).toEqual([]);
+});
+
+test('when memory runs out at 4×, it says so and offers 2×', async () => {
+  // Newer Androids need no permission, so this also passes with one that was never given.
+  if (Platform.OS === 'android') {
+    setSystemVersion(34);
+    photos.reset({ answer: 'denied' });
+  }
+  const makeSurface = Skia.Surface.Make.bind(Skia.Surface);
+  jest.spyOn(Skia.Surface, 'Make').mockImplementation((w, h) => (w > 4096 ? null : makeSurface(w, h)));
+
+  await press('Export PNG 4×');
+  await see('Not enough memory');
+  await press('Export 2×');
+  await waitFor(() => expect(photos.saved.map(widthOf)).toEqual([4096]), PATIENCE);
+});
+
+test('on a full disk nothing half-written is shared, and sharing works once there is room', async () => {
+  disk.capacity = disk.used() + 100;
+  await press('Share');
+  await see(/out of storage/);
+  expect(shareSheet.shared).toEqual([]);
+
+  disk.capacity = Infinity;
+  await press('Close');
+  await press('Share');
+  const picture = await sharedPicture();
+  expect([widthOf(picture), picture.mimeType]).toEqual([2048, 'image/png']);
+  expect(photos.requests).toEqual([]);
+});
+
+test('Delete asks first, then removes the artwork’s files', async () => {
+  const artworkFiles = () => [...disk.files.keys()].filter((path) => path.includes('/artworks/'));
+  await press('Delete');
+  await press('Cancel');
+  expect(artworkFiles()).not.toEqual([]);
+
+  await press('Delete');
+  await press('Delete artwork');
+  await see('What you draw and color will show up here.');
+  expect(artworkFiles()).toEqual([]);
+});

@@ -1,0 +1,55 @@
+import { CANVAS_SIZE } from '@shared-drawing/protocol';
+import Download from 'lucide-react-native/icons/download';
+import { StyleSheet, Text, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { spacing, type } from '../../../constants/theme';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { styles as screenStyles } from '../styles';
+import { EXPORT_SCALES } from '../useSending';
+
+const SIZES_HINT = `${EXPORT_SCALES.map((scale) => scale * CANVAS_SIZE).join(' or ')} pixels`;
+
+export function ExportCard({ exportingScale, disabled, onExport }) {
+  const progress = exportingScale ? 'Exporting…' : null;
+  useAnnouncement(progress);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <Text role="heading" style={styles.title}>
+          Export PNG
+        </Text>
+        <Text role="status" style={type.hint}>
+          {progress ?? SIZES_HINT}
+        </Text>
+      </View>
+      <View style={screenStyles.pair}>
+        {EXPORT_SCALES.map((scale) => (
+          <Button
+            key={scale}
+            kind="secondary"
+            icon={Download}
+            label={`${scale}×`}
+            aria-label={`Export PNG ${scale}×`}
+            busy={scale === exportingScale}
+            disabled={disabled && scale !== exportingScale}
+            onPress={() => onExport(scale)}
+            style={screenStyles.half}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.lg },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { ...type.body, fontWeight: '700' },
+});

@@ -1,0 +1,52 @@
+import { checkTitle } from '@shared-drawing/protocol';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { Button } from '../../../components/Button';
+import { Dialog } from '../../../components/Dialog';
+import { TextField } from '../../../components/TextField';
+import { useFieldForm } from '../../../hooks/useFieldForm';
+import { renameArtwork } from '../../../services/artworks';
+
+export function RenameButton({ artwork, style }) {
+  const [isOpen, setOpen] = useState(false);
+  // Only Cancel throws away what was typed; a stray tap beside the dialog keeps it for next time.
+  const close = () => setOpen(false);
+  const form = useFieldForm({
+    initialText: artwork.title,
+    check: checkTitle,
+    send: (title) => renameArtwork(artwork.id, title),
+    onSent: close,
+  });
+
+  function cancel() {
+    close();
+    form.change(artwork.title);
+  }
+
+  return (
+    <>
+      <Button kind="secondary" label="Rename" icon={Pencil} onPress={() => setOpen(true)} style={style} />
+      <Dialog
+        visible={isOpen}
+        title="Rename artwork"
+        onClose={close}
+        actions={[
+          { label: 'Save', busy: form.isBusy, onPress: form.submit },
+          { label: 'Cancel', kind: 'secondary', onPress: cancel },
+        ]}
+      >
+        <TextField
+          autoFocus
+          selectTextOnFocus
+          label="Title"
+          returnKeyType="done"
+          submitBehavior="submit"
+          value={form.text}
+          error={form.error}
+          onChangeText={form.change}
+          onSubmitEditing={form.submit}
+        />
+      </Dialog>
+    </>
+  );
+}

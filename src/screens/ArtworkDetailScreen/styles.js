@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+import { sizes, spacing } from '../../constants/theme';
+
+export const styles = StyleSheet.create({
+  problemActions: { gap: spacing.sm },
+  stacked: { width: '100%', maxWidth: sizes.form, alignSelf: 'center', gap: spacing.lg },
+  sideBySide: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxl,
+  },
+  actions: { gap: spacing.md },
+  pair: { flexDirection: 'row', gap: spacing.md },
+  half: { flex: 1, paddingHorizontal: spacing.sm },
+});
