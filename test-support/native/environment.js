@@ -6,6 +6,11 @@ const { premultiplySurfaces } = require('../../src/canvas/premultiplySurfaces.cj
 module.exports = class SkiaEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    this.global.CanvasKit = premultiplySurfaces(await loadCanvasKit());
+    const CanvasKit = premultiplySurfaces(await loadCanvasKit());
+    // It knows a gradient's colours by instanceof, which fails for an array from Jest's sandbox.
+    const { MakeSweepGradient } = CanvasKit.Shader;
+    CanvasKit.Shader.MakeSweepGradient = (x, y, colors, ...rest) =>
+      MakeSweepGradient(x, y, [...colors], ...rest);
+    this.global.CanvasKit = CanvasKit;
   }
 };

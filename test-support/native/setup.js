@@ -33,3 +33,11 @@ jest.mock(
   '@shopify/react-native-skia/lib/module/specs/SkiaPictureViewNativeComponent',
   () => 'SkiaPictureView',
 );
+
+// react-query forgets unused data after five minutes, and those timers must not keep Jest running.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});

@@ -1,22 +1,18 @@
 import { Skia } from '@shopify/react-native-skia';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { createRef, Profiler } from 'react';
 import { AppState } from 'react-native';
-import { GestureHandlerRootView, PointerType } from 'react-native-gesture-handler';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DrawingSurface } from '..';
-import { paintCanvas } from '../../../../test-support/native/paintCanvas';
+import { colorsAt as colorsShownAt, layOut, touch } from '../../../../test-support/native/surface';
 import { renderPng } from '../../../canvas/renderPicture';
 import { createSoloDrawing } from '../../../sync/drawing';
 import { newId } from '../../../utils/newId';
 
-// At 1x a point on this screen is four canvas units, and the page begins at (4, 4).
-const LAYOUT = { width: 520, height: 520 };
 const RED = [255, 0, 0, 255];
 const WHITE = [255, 255, 255, 255];
 const BLACK = [0, 0, 0, 255];
 const BOX = { shapes: [{ d: 'M400 400H1200V1200H400Z', width: 24, fill: 'paper' }] };
-const TOUCH_EVENTS = { down: 1, move: 2, up: 3 };
 
 let drawing, brush, surface, onRender;
 
@@ -30,8 +26,6 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 const wait = (milliseconds = 50) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
-const layOut = (layout) =>
-  fireEvent(screen.getByTestId('drawing-surface'), 'layout', { nativeEvent: { layout } });
 const strokes = () => drawing.store.getState().strokes;
 
 async function open(props) {
@@ -48,21 +42,7 @@ async function open(props) {
       </Profiler>
     </GestureHandlerRootView>,
   );
-  await layOut(LAYOUT);
-}
-
-// The event that gesture-handler's native side sends. Each point is a finger.
-function touch(type, ...points) {
-  const { handlerTag, detectorCallbacks } = getByGestureTestId('drawing-gesture');
-  const touches = points.map(([x, y], id) => ({ id, x, y }));
-  const nativeEvent = {
-    handlerTag,
-    eventType: TOUCH_EVENTS[type],
-    pointerType: PointerType.TOUCH,
-    changedTouches: touches,
-    allTouches: touches,
-  };
-  return act(() => detectorCallbacks.jsEventHandler({ nativeEvent }));
+  await layOut();
 }
 
 async function swipe(from, to) {
@@ -76,8 +56,7 @@ const tap = (...points) => swipe(points, points);
 
 async function colorsAt(...points) {
   await wait();
-  const at = await paintCanvas(screen.getByTestId('drawing-picture'), LAYOUT);
-  return points.map((point) => at(...point));
+  return colorsShownAt(...points);
 }
 
 test('a line shows under the moving finger with no React render, and stays when it lifts', async () => {

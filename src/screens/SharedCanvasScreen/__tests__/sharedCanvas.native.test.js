@@ -1,0 +1,99 @@
+import { EVENTS } from '@shared-drawing/protocol';
+import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import { runInThisContext } from 'node:vm';
+import { AppState, Platform } from 'react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+import { signUpPair } from '../../../../backend/testing/apiClient';
+import { spawnServer } from '../../../../backend/testing/serverProcess';
+import { makeStroke, openSynced } from '../../../../backend/testing/socketClient';
+import { disk } from '../../../../test-support/fakes/fileSystem';
+import { colorsAt, layOut, touch } from '../../../../test-support/native/surface';
+import { loadArtwork } from '../../../services/artworks';
+import { queryClient } from '../../../services/queryClient';
+import { saveAccount } from '../../../services/savedAccount';
+
+// The phone's network calls are native, so Node's stand in. Like the phone's, ws takes headers third.
+jest.mock('axios', () => jest.requireActual('../../../../node_modules/axios/dist/node/axios.cjs'));
+jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
+
+const PATIENCE = { timeout: 20_000 };
+const BLUE = [0, 0, 255, 255];
+
+const press = async (name, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, { name }, PATIENCE));
+
+let server;
+afterAll(() => {
+  queryClient.clear();
+  return server.stop();
+});
+
+test('a phone draws, sees its partner, chats and saves, through the real server', async () => {
+  disk.reset({ system: Platform.OS });
+  server = await spawnServer();
+  process.env.EXPO_PUBLIC_SERVER_URL = server.url;
+  global.fetch = runInThisContext('fetch');
+  global.WebSocket = require('ws').WebSocket;
+  const { host, guest, sessionId } = await signUpPair(server);
+  const partner = await openSynced(server, sessionId, guest.token);
+  await saveAccount(host);
+  const App = require('../../../../App').default;
+  await render(<App />);
+  await press(/Draw together/);
+  await press(/^Draw with/);
+  await screen.findByText('Online', undefined, PATIENCE);
+  await layOut();
+
+  // The top right of the wheel's square is the pure hue.
+  await press('Color picker');
+  await userEvent.paste(screen.getByLabelText('Hex color'), '008');
+  const { width } = screen.getByLabelText('Color wheel').props.style.at(-1);
+  const wheel = createGestureController('hue-wheel');
+  await act(() => {
+    wheel.begin({ x: width / 2, y: width / 2 });
+    wheel.activate();
+    wheel.update({ x: width, y: 0 });
+    wheel.end();
+  });
+  await press('Done');
+  await fireEvent(screen.getByLabelText('Brush size'), 'valueChange', 40);
+  expect(Haptics.selectionAsync).toHaveBeenCalled();
+
+  await touch('down', [100, 100]);
+  await touch('move', [300, 100]);
+  expect(await act(() => partner.receive({ type: EVENTS.batch }))).toMatchObject({
+    color: '#0000FF',
+    size: 40,
+  });
+  await touch('up', [300, 100]);
+  const theirs = makeStroke({
+    color: '#0000FF',
+    size: 40,
+    points: [
+      [400, 1200, 0],
+      [1600, 1200, 90],
+    ],
+  });
+  await act(() => partner.receive({ type: EVENTS.commit }).then(() => partner.commit(theirs)));
+  await waitFor(async () => expect(await colorsAt([200, 100], [200, 304])).toEqual([BLUE, BLUE]), PATIENCE);
+
+  await act(() => partner.say('hi'));
+  expect(await screen.findByTestId('badge', undefined, PATIENCE)).toHaveTextContent('1');
+  await press('Chat');
+  await userEvent.paste(screen.getByLabelText('Message'), ' hello 🎨 ');
+  await press('Send');
+  expect((await act(() => partner.receive({ type: EVENTS.chatMessage }))).message.text).toBe('hello 🎨');
+
+  // A line still under the finger when the app is sent to the background is saved too.
+  await touch('down', [100, 400]);
+  await touch('move', [300, 400]);
+  await act(() =>
+    AppState.addEventListener.mock.calls.forEach(
+      ([name, listener]) => name === 'change' && listener('background'),
+    ),
+  );
+  const { content } = await act(() => loadArtwork(sessionId));
+  expect(content.strokes.length + content.unsent.length).toBe(3);
+  await act(() => partner.close());
+});
