@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { Linking, Share } from 'react-native';
 import { spawnServer } from '../../../backend/testing/serverProcess';
@@ -90,4 +90,5 @@ test('a host shares the code with its link, copies it, and can paste it into Joi
   await Clipboard.setStringAsync(message);
   await press('Paste');
   expect(await field('Invitation code')).toHaveDisplayValue(code);
+  await waitFor(() => expect(screen.queryByText('Code copied')).toBeNull(), PATIENCE);
 });
