@@ -12,6 +12,7 @@ const SERVER_LIMITS = {
   bodyBytes: 16 * KIB,
   nesting: 8,
   refLength: 128,
+  listedSessions: 20,
 
   signInCodeLifeMs: 10 * MINUTE,
   signInCodeTries: 5,

@@ -14,6 +14,9 @@ const pairRoutes = ({ pairs, sessions, signedIn }) =>
       await pairs.remove(params.id, signIn.userId);
       response.sendStatus(204);
     })
+    .get('/:id/sessions', async ({ signIn, params }, response) => {
+      response.json(await sessions.listLatest(params.id, signIn.userId));
+    })
     .post('/:id/sessions', sketchId, async ({ signIn, params, body }, response) => {
       response.json(await sessions.start(params.id, signIn.userId, body.sketchId));
     });

@@ -1,6 +1,6 @@
 const { randomUUID } = require('node:crypto');
 const { transact } = require('../config/database');
-const { isoTime, toActiveSession } = require('../stores/records');
+const { isoTime, toSession } = require('../stores/records');
 const { Refusal } = require('../utils/refusal');
 
 const pairsOf = (db, userId) =>
@@ -21,7 +21,7 @@ async function addSession(trx, pair, { startedBy, sketchId = null }) {
   };
   await trx('sessions').insert(row);
   await trx('pairs').where('id', pair.id).update({ active_number: row.number });
-  return toActiveSession(row);
+  return toSession(row);
 }
 
 function createPairs({ db, hub, presence, limits }) {
@@ -50,7 +50,7 @@ function createPairs({ db, hub, presence, limits }) {
         displayName: row.display_name,
         online: whereabouts.get(row.partner_id).online,
       },
-      session: toActiveSession(row),
+      session: toSession(row),
     }));
   }
 

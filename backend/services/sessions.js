@@ -1,4 +1,5 @@
 const { transact } = require('../config/database');
+const { toSession } = require('../stores/records');
 const { Refusal } = require('../utils/refusal');
 const { addSession, pairsOf } = require('./pairs');
 
@@ -37,6 +38,18 @@ function createSessions({ db, store, hub, limits }) {
       });
       await hub.recheck({ pairId });
       return session;
+    },
+
+    async listLatest(pairId, userId) {
+      const rows = await pairsOf(db, userId)
+        .join('sessions', 'sessions.pair_id', 'pairs.id')
+        .where('pairs.id', pairId)
+        .select('sessions.*', 'active_number')
+        .orderBy('number', 'desc')
+        .limit(limits.listedSessions);
+      // A pair always has a session.
+      if (rows.length === 0) throw new Refusal('not_found');
+      return rows.map((row) => toSession(row, row.active_number));
     },
 
     async listMessages(sessionId, userId) {

@@ -5,13 +5,13 @@ const isoTime = (ms) => new Date(ms).toISOString();
 
 const toUser = (row) => ({ id: row.id, displayName: row.display_name, createdAt: isoTime(row.created_at) });
 
-const toActiveSession = (row) => ({
+const toSession = (row, activeNumber = row.number) => ({
   id: row.id,
   pairId: row.pair_id,
   sketchId: row.sketch_id,
   width: CANVAS_SIZE,
   height: CANVAS_SIZE,
-  status: 'active',
+  status: row.number === activeNumber ? 'active' : 'closed',
   lastSeq: row.last_seq,
   updatedAt: isoTime(row.updated_at),
 });
@@ -24,4 +24,4 @@ const toMessage = (row) => ({
   sentAt: isoTime(row.sent_at),
 });
 
-module.exports = { isoTime, toUser, toActiveSession, toMessage };
+module.exports = { isoTime, toUser, toSession, toMessage };

@@ -2,7 +2,7 @@ const { randomUUID } = require('node:crypto');
 const { LIMITS } = require('@shared-drawing/protocol');
 const { isMysql, transact } = require('../config/database');
 const { createMysqlEvents } = require('./mysqlEvents');
-const { toActiveSession, toMessage } = require('./records');
+const { toSession, toMessage } = require('./records');
 const { createSqliteEvents } = require('./sqliteEvents');
 
 // All that the realtime code asks of the database. testing/memoryStore.js answers the same calls.
@@ -27,7 +27,7 @@ const createSessionStore = (db) => ({
 
   async readSessionStart(pairId, number) {
     const row = await db('sessions').where({ pair_id: pairId, number }).first();
-    return row && { session: toActiveSession(row), by: row.started_by };
+    return row && { session: toSession(row), by: row.started_by };
   },
 
   // Gives { number, message }, or nothing if the session is gone.
