@@ -1,7 +1,7 @@
 const fs = require('node:fs');
 const path = require('node:path');
-const { EXPO_CLI, EXPO_ENV } = require('../../scripts/support/expo');
-const { ROOT, run } = require('../../scripts/support/programs');
+const { exportApp } = require('../../scripts/support/expo');
+const { ROOT } = require('../../scripts/support/programs');
 
 const DEFAULT_FOLDER = path.join(ROOT, '.expo/test-build');
 
@@ -16,10 +16,7 @@ function ensureWebBuild() {
   const named = process.env.WEB_BUILD;
   const folder = path.resolve(named || DEFAULT_FOLDER);
   if (!named || !fs.existsSync(path.join(folder, 'index.html'))) {
-    run(process.execPath, [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', folder], {
-      env: { ...process.env, ...EXPO_ENV, ...NO_SETTINGS, NODE_ENV: 'production' },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    });
+    exportApp(['--platform', 'web', '--output-dir', folder], NO_SETTINGS);
   }
   process.env.WEB_BUILD = folder;
   return folder;

@@ -1,4 +1,4 @@
-const { spawnSync } = require('node:child_process');
+const { spawn, spawnSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 
@@ -19,4 +19,19 @@ function run(program, args, options) {
   if (status !== 0) throw new Error(`Failed: ${program} ${args.join(' ')}`, { cause: error });
 }
 
-module.exports = { ROOT, findProgram, run };
+/** Runs programs side by side, and stops them all when one ends or this process is told to stop. */
+function supervise(programs) {
+  const children = programs.map(({ program = process.execPath, args, env, stdio = 'inherit' }) =>
+    spawn(program, args, { cwd: ROOT, stdio, env: { ...process.env, ...env } }),
+  );
+  const stopAll = () => children.forEach((child) => child.kill());
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stopAll);
+  for (const child of children) {
+    child.on('exit', (code, signal) => {
+      if (process.exitCode === undefined) process.exitCode = signal ? 1 : code;
+      stopAll();
+    });
+  }
+}
+
+module.exports = { ROOT, findProgram, run, supervise };
