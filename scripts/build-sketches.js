@@ -1,11 +1,16 @@
 // Turns assets/sketches/<category>/<id>.svg into the catalogue that the app bundles.
+// With --release, also records the fingerprints of new sketches, whose lines may then never change.
+const { createHash } = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
 const { CANVAS_SIZE } = require('@shared-drawing/protocol');
 
 const ROOT = path.resolve(__dirname, '..');
 const CATALOGUE = path.join(ROOT, 'src/sketches/catalogue.generated.json');
+const RELEASED = path.join(ROOT, 'src/sketches/released.json');
 
+// Fills reach 2 pixels under a line from each side.
+const THINNEST_LINE = 5;
 const LEVELS = ['bold', 'medium', 'intricate'];
 const FILLS = { '#fff': 'paper', '#000': 'ink', none: 'none' };
 
@@ -16,9 +21,10 @@ function parseShape(tag) {
   const width = Number(attribute(tag, 'stroke-width'));
   const d = attribute(tag, 'd');
   const extras = tag.replace(/\s(fill|stroke-width|d)="[^"]*"/g, '');
-  if (!fill || !(width > 0) || !d || !/^<path\s*\/>$/.test(extras)) {
+  if (!fill || !d || !/^<path\s*\/>$/.test(extras)) {
     throw new Error(`expected <path stroke-width d [fill]/> but found ${tag.slice(0, 60)}`);
   }
+  if (!(width >= THINNEST_LINE)) throw new Error(`expected a stroke-width of at least ${THINNEST_LINE}`);
   return { d, width, fill };
 }
 
@@ -57,8 +63,21 @@ function buildSketches() {
     .map((file) => readSketch(file.replaceAll(path.sep, '/')))
     .sort(easiestFirst);
   fs.writeFileSync(CATALOGUE, JSON.stringify(catalogue));
+  return catalogue;
 }
 
-if (require.main === module) buildSketches();
+const fingerprintOf = (shapes) =>
+  createHash('sha256').update(JSON.stringify(shapes)).digest('hex').slice(0, 16);
 
-module.exports = { buildSketches, parseSketch };
+function release(catalogue) {
+  const released = JSON.parse(fs.readFileSync(RELEASED, 'utf8'));
+  for (const { id, shapesJson } of catalogue) released[id] ??= fingerprintOf(JSON.parse(shapesJson));
+  fs.writeFileSync(RELEASED, `${JSON.stringify(released, null, 2)}\n`);
+}
+
+if (require.main === module) {
+  const catalogue = buildSketches();
+  if (process.argv.includes('--release')) release(catalogue);
+}
+
+module.exports = { buildSketches, fingerprintOf, parseSketch };

@@ -24,7 +24,7 @@ export const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   partner: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
-  partnerName: { ...type.body, fontWeight: '600', flex: 1 },
+  partnerName: { ...type.body, fontWeight: '600', flex: 1, minWidth: 0 },
   pressed: { opacity: pressedOpacity },
   hint: { ...type.body, color: colors.muted, textAlign: 'center' },
   centered: { textAlign: 'center' },

@@ -1,0 +1,38 @@
+import { checkSketchId } from '@shared-drawing/protocol';
+import { CATEGORIES, findSketch, sketches } from '..';
+import { fingerprintOf, parseSketch } from '../../../scripts/build-sketches';
+import released from '../released.json';
+
+test.each(CATEGORIES)('%s has at least two sketches of each level, easiest first', (category) => {
+  const levels = sketches.filter((sketch) => sketch.category === category).map(({ level }) => level);
+  expect(levels.join(' ')).toMatch(/^(bold ){2,}(medium ){2,}(intricate ?){2,}$/);
+});
+
+test('every sketch is in a category that the library shows, under an id and a title of its own', () => {
+  expect(sketches.filter(({ category }) => !CATEGORIES.includes(category))).toEqual([]);
+  expect(new Set(sketches.map(({ id }) => id)).size).toBe(sketches.length);
+  expect(new Set(sketches.map(({ title }) => title)).size).toBe(sketches.length);
+});
+
+test('the server accepts the id of every sketch', () => {
+  expect(sketches.filter(({ id }) => checkSketchId(id).problem)).toEqual([]);
+});
+
+test('a sketch from a newer app is not found', () => {
+  expect(findSketch('not-drawn-yet')).toBeUndefined();
+});
+
+test('released sketches keep their ids and lines, which saved artworks depend on', () => {
+  // To add a new one: node scripts/build-sketches.js --release
+  expect(Object.fromEntries(sketches.map(({ id, shapes }) => [id, fingerprintOf(shapes)]))).toEqual(released);
+});
+
+test.each([
+  ['<circle r="5"/>', /expected <path/],
+  ['<path stroke-width="8" transform="scale(2)" d="M0 0L9 9"/>', /expected <path/],
+  ['<path stroke-width="8" fill="red" d="M0 0L9 9"/>', /expected <path/],
+  ['<path stroke-width="2" d="M0 0L9 9"/>', /at least 5/],
+])('the build refuses %s, which the app would not show or fill as drawn', (shape, reason) => {
+  const svg = `<svg viewBox="0 0 2048 2048" data-level="bold"><title>Dot</title>${shape}</svg>`;
+  expect(() => parseSketch(svg)).toThrow(reason);
+});
