@@ -5,9 +5,9 @@ const { premultiplySurfaces } = require('../src/canvas/premultiplySurfaces.cjs')
 let loading;
 
 /** The app's `Skia` object for plain Node: real pixels, painted on the CPU. */
-function loadSkia() {
+function startSkia() {
   loading ??= loadCanvasKit().then(premultiplySurfaces).then(JsiSkApi);
   return loading;
 }
 
-module.exports = { loadSkia };
+module.exports = { startSkia };

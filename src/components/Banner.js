@@ -1,7 +1,9 @@
+import X from 'lucide-react-native/icons/x';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, sizes, spacing, type } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Button } from './Button';
+import { IconButton } from './IconButton';
 
 const TONES = {
   info: { color: colors.selectionText, backgroundColor: colors.selectionTint },
@@ -9,7 +11,7 @@ const TONES = {
   error: { color: colors.accentText, backgroundColor: colors.dangerTint },
 };
 
-export function Banner({ tone = 'info', icon: Icon, text, action, style }) {
+export function Banner({ tone = 'info', icon: Icon, text, action, onDismiss, style }) {
   const { color, backgroundColor } = TONES[tone];
   useAnnouncement(text);
   return (
@@ -17,6 +19,7 @@ export function Banner({ tone = 'info', icon: Icon, text, action, style }) {
       {Icon && <Icon size={18} color={color} style={styles.icon} />}
       <Text style={[styles.text, { color }]}>{text}</Text>
       {action && <Button kind="text" color={color} style={styles.action} {...action} />}
+      {onDismiss && <IconButton icon={X} label="Dismiss" onPress={onDismiss} style={styles.action} />}
     </View>
   );
 }

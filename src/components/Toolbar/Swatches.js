@@ -1,11 +1,19 @@
 import { useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { colors, pressedOpacity, radii, sizes } from '../../constants/theme';
+import { colors, pressedOpacity, radii, sizes, starterColors } from '../../constants/theme';
 import { chooseColor, useColors } from '../../stores/toolStore';
 import { ColorPicker } from '../ColorPicker';
 import { HueDisc } from '../ColorPicker/HueDisc';
 
 const DOT = 34;
+
+// Half a swatch at the edge shows that the row scrolls.
+function gapToEndOnHalf(width) {
+  const whole = Math.floor(width / sizes.touch - 0.5);
+  return whole < 1 || width >= starterColors.length * sizes.touch
+    ? 0
+    : (width - (whole + 0.5) * sizes.touch) / whole;
+}
 
 function Well({ isChosen, ...pressableProps }) {
   return (
@@ -19,12 +27,13 @@ function Well({ isChosen, ...pressableProps }) {
 export function Swatches({ wrap }) {
   const { color: chosen, recentColors } = useColors();
   const [isPicking, setPicking] = useState(false);
+  const [gap, setGap] = useState(0);
   const scroller = useRef(null);
 
   function pick(color) {
     chooseColor(color);
     setPicking(false);
-    scroller.current?.scrollTo({ x: useColors.getState().recentColors.indexOf(color) * sizes.touch });
+    scroller.current?.scrollTo({ x: useColors.getState().recentColors.indexOf(color) * (sizes.touch + gap) });
   }
 
   const swatches = recentColors.map((color) => (
@@ -48,7 +57,13 @@ export function Swatches({ wrap }) {
       {wrap ? (
         swatches
       ) : (
-        <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
+        <ScrollView
+          ref={scroller}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={{ gap }}
+          onLayout={({ nativeEvent }) => setGap(gapToEndOnHalf(nativeEvent.layout.width))}
+        >
           {swatches}
         </ScrollView>
       )}

@@ -1,5 +1,5 @@
 export const fullCanvasNotice = (startNew, detail = 'Save it and start a new one.') => ({
   tone: 'warning',
   text: `This canvas is full. ${detail}`,
-  action: { label: 'Save and start new', onPress: startNew },
+  action: { label: 'New canvas', onPress: startNew },
 });

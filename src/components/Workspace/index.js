@@ -1,16 +1,16 @@
 import Save from 'lucide-react-native/icons/save';
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { spacing } from '../../constants/theme';
 import { findSketch } from '../../sketches';
 import { showToast } from '../../stores/toastStore';
 import { currentBrush } from '../../stores/toolStore';
-import { Banner } from '../Banner';
 import { Chip } from '../Chip';
 import { Dialog } from '../Dialog';
 import { DrawingSurface } from '../DrawingSurface';
 import { IconButton } from '../IconButton';
+import { DeskNotice } from './DeskNotice';
 import { HistoryButtons } from './HistoryButtons';
 import { useHistoryControls } from './useHistoryControls';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -57,12 +57,7 @@ export function Workspace({ canvas, record, heading, extraAction, toolbarExtra, 
         onRedo={redo}
         onZoom={setZoom}
       />
-      {/* Over the desk, because a banner that took room would move the page under a finger. */}
-      {banner && (
-        <View style={[styles.banner, !banner.action && styles.untouchable]}>
-          <Banner {...banner} />
-        </View>
-      )}
+      {banner && <DeskNotice key={banner.text} {...banner} />}
       {zoomText !== '1×' && (
         <Chip
           role="button"
@@ -78,7 +73,5 @@ export function Workspace({ canvas, record, heading, extraAction, toolbarExtra, 
 }
 
 const styles = StyleSheet.create({
-  banner: { position: 'absolute', top: 0, left: 0, right: 0 },
-  untouchable: { pointerEvents: 'none' },
   zoom: { position: 'absolute', right: spacing.sm, bottom: spacing.sm, paddingHorizontal: spacing.md },
 });

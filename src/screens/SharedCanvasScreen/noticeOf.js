@@ -1,4 +1,3 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { fullCanvasNotice } from '../../components/Workspace/fullCanvasNotice';
 import { findSketch } from '../../sketches';
 
@@ -12,13 +11,6 @@ function newerSessionText({ newerSession: { session, by }, userId, partnerName }
 
 // The one banner that matters most now, if any.
 export function noticeOf(state) {
-  if (state.status === 'offline') {
-    return {
-      tone: 'warning',
-      icon: WifiOff,
-      text: 'Keep drawing. Your strokes are sent when you reconnect.',
-    };
-  }
   if (state.newerSession) {
     return { text: newerSessionText(state), action: { label: 'Join', onPress: state.joinNewerSession } };
   }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { usePairs } from '../../hooks/usePairs';
@@ -46,6 +46,14 @@ export function useSharedCanvasState({ drawing }, { pairId }) {
   useEffect(() => {
     if (isOnline) collectClosedSessions(useAccount.getState(), pairId).catch(reportError);
   }, [isOnline, pairId]);
+
+  // Said once, or a link that keeps dropping would keep covering the page. The header goes on showing it.
+  const hasReassured = useRef(false);
+  useEffect(() => {
+    if (situation.status !== 'offline' || hasReassured.current) return;
+    hasReassured.current = true;
+    showToast('No connection. Keep drawing: your strokes are sent when it returns.');
+  }, [situation.status]);
 
   return {
     ...situation,

@@ -42,11 +42,13 @@ export function createAutosave({ drawing, sketchId, stored, write, readRecord })
     }
   }
 
-  // Encoding a thumbnail would stall a line in progress; the strokes alone are quick.
-  const timer = setInterval(
-    () => save(drawing.liveStrokes().length > 0 ? { drawThumbnail: () => null } : {}),
-    AUTOSAVE_MS,
-  );
+  // The strokes alone are quick to save. Encoding a thumbnail would stall a line, so it waits for a lull.
+  function saveInPassing() {
+    const isLull = !thumbnailRevision || revisionOf(drawing.store.getState().content) === savedRevision;
+    return save(isLull && drawing.liveStrokes().length === 0 ? {} : { drawThumbnail: () => null });
+  }
+
+  const timer = setInterval(saveInPassing, AUTOSAVE_MS);
   const backgrounding = AppState.addEventListener('change', (state) => {
     // After the other listeners, because the surface hands in a line in progress on this same event.
     if (state !== 'active') queueMicrotask(() => save({ urgent: true }));

@@ -92,12 +92,18 @@ export async function openSharedCanvas({ token, user }, session) {
     const { status } = drawing.store.getState();
     if (status === 'signedOut' && useAccount.getState().token === token) expireSignIn();
     if (status !== 'gone' || retiring || drawing.isPenDown()) return;
-    retiring = continueAsSolo().catch(autosave.reportProblem);
+    if (autosave.store.getState().problem) return;
+    retiring = continueAsSolo().catch((error) => {
+      // It is tried again once a save has worked.
+      retiring = null;
+      autosave.reportProblem(error);
+    });
   }
 
   const subscriptions = [
     drawing.store.subscribe(followStatus),
     drawing.onLive(followStatus),
+    autosave.store.subscribe(followStatus),
     onWake(drawing.wake),
     // Losing the network is also a reason to test the socket at once.
     onOnlineChange((isOnline) => isOnline || drawing.wake()),

@@ -32,7 +32,7 @@ export function ChatMessages({ messages, userId, partnerName, emptyText }) {
       onLayout={showNewest}
       contentContainerStyle={styles.content}
     >
-      {messages.length === 0 && <Text style={styles.empty}>{emptyText}</Text>}
+      {messages.length === 0 && emptyText && <Text style={styles.empty}>{emptyText}</Text>}
       <View role="list" style={styles.list}>
         {messages.map((message) => (
           <Bubble

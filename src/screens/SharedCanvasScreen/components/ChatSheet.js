@@ -9,6 +9,7 @@ import { Banner } from '../../../components/Banner';
 import { IconButton } from '../../../components/IconButton';
 import { InlineError } from '../../../components/InlineError';
 import { colors, radii, shadows, sizes, spacing, type } from '../../../constants/theme';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { ChatMessages } from './ChatMessages';
 import { SheetTextInput } from './SheetTextInput';
 
@@ -23,8 +24,14 @@ function ChatNotice({ isOnline, history }) {
   return <Banner tone="error" text="Couldn’t load earlier messages." action={retry} />;
 }
 
+function emptyTextOf({ isLoading, isSuccess }) {
+  if (isLoading) return 'Loading messages…';
+  return isSuccess ? 'No messages yet. Say hello!' : null;
+}
+
 export function ChatSheet({ chat, userId, partnerName, isOnline }) {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  useAndroidBack(chat.close);
   const length = countCharacters(chat.draft.trim());
 
   return (
@@ -55,7 +62,7 @@ export function ChatSheet({ chat, userId, partnerName, isOnline }) {
         messages={chat.messages}
         userId={userId}
         partnerName={partnerName}
-        emptyText={chat.history.isLoading ? 'Loading messages…' : 'No messages yet. Say hello!'}
+        emptyText={emptyTextOf(chat.history)}
       />
       <View style={[styles.composer, { paddingBottom: bottom + spacing.sm }]}>
         <InlineError text={chat.problem} />
