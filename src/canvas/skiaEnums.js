@@ -8,6 +8,6 @@ export const PointMode = { Points: 0 };
 export const ClipOp = { Difference: 0, Intersect: 1 };
 export const TileMode = { Repeat: 1 };
 export const FilterMode = { Linear: 1 };
-export const MipmapMode = { None: 0, Linear: 2 };
+export const MipmapMode = { None: 0, Nearest: 1 };
 export const AlphaType = { Premul: 2 };
 export const ColorType = { Alpha_8: 1, RGBA_8888: 4 };

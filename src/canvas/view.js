@@ -9,8 +9,8 @@ export const MAX_ZOOM = 8;
 export const DEFAULT_VIEW = { zoom: 1, x: CANVAS_SIZE / 2, y: CANVAS_SIZE / 2 };
 
 const PAGE_MARGIN = 4;
-// Keeps each bitmap of the view under 12 MB on the largest tablets.
-const MOST_VIEW_PIXELS = 3_000_000;
+// Keeps each bitmap of the view under 11 MB on the largest tablets.
+const MOST_VIEW_PIXELS = 2_700_000;
 const NEARLY = { zoom: 0.04, distance: 40 };
 
 const clamp = (value, least, most) => Math.min(most, Math.max(least, value));

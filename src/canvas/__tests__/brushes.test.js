@@ -1,5 +1,5 @@
 import { PNG } from 'pngjs';
-import { loadSkia } from '../../../test-support/skia';
+import { startSkia } from '../../../test-support/skia';
 import { paintStroke } from '../brushes';
 import { extentOf } from '../brushes/pieces';
 import { OutOfMemoryError, renderPng } from '../renderPicture';
@@ -13,7 +13,7 @@ const ACROSS = [[20, 150], [150, 150], [280, 150]];
 const LOOPS = loops(400, { x: 100, y: 150, radius: 50 });
 
 let Skia;
-beforeAll(async () => void (Skia = await loadSkia()));
+beforeAll(async () => void (Skia = await startSkia()));
 
 const painted = (...strokes) =>
   pixelsOf(Skia, { width: SIDE }, (canvas) => strokes.forEach((stroke) => paintStroke(Skia, canvas, stroke)));

@@ -1,7 +1,7 @@
 import { CANVAS_SIZE } from '@shared-drawing/protocol';
 import * as fc from 'fast-check';
 import { sampleStrokes } from '../../../test-support/sampleStrokes';
-import { loadSkia } from '../../../test-support/skia';
+import { startSkia } from '../../../test-support/skia';
 import { PAGE } from '../boxes';
 import { paintStroke } from '../brushes';
 import { createRenderer } from '../render/renderer';
@@ -15,7 +15,7 @@ const ZOOMED_GRID = { left: 900, top: 900, scale: 3, width: 600, height: 600 };
 
 let Skia;
 let renderer;
-beforeAll(async () => void (Skia = await loadSkia()));
+beforeAll(async () => void (Skia = await startSkia()));
 beforeEach(() => void (renderer = createRenderer(Skia, {})));
 afterEach(() => renderer.dispose());
 

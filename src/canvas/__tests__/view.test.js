@@ -45,7 +45,7 @@ test('no gestures take the page out of sight', () => {
   );
 });
 
-test('the grid of a view covers all that is visible, in about 12 MB at most', () => {
+test('the grid of a view covers all that is visible, in 11 MB at most', () => {
   fc.assert(
     fc.property(moves, screens, (changes, screen) => {
       const view = viewAfter(changes, screen);
@@ -55,7 +55,7 @@ test('the grid of a view covers all that is visible, in about 12 MB at most', ()
       expect(top).toBeLessThanOrEqual(visible.top);
       expect(left + width / scale).toBeGreaterThanOrEqual(visible.right);
       expect(top + height / scale).toBeGreaterThanOrEqual(visible.bottom);
-      expect(width * height * 4).toBeLessThan(12 * 1024 * 1024);
+      expect(width * height * 4).toBeLessThan(11 * 1024 * 1024);
     }),
   );
 });

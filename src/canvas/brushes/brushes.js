@@ -12,7 +12,7 @@ const line = { draw: drawLine, width: (size) => size, reach: (size) => size / 2,
 export const BRUSHES = {
   pen: line,
   marker: { ...line, isSeeThrough: true, style: (Skia, paint) => paint.setAlphaf(MARKER_OPACITY) },
-  pencil: { ...line, isSeeThrough: true, style: addGrain, pieceLength: 32 },
+  pencil: { ...line, isSeeThrough: true, style: addGrain, pieceLength: 16 },
   eraser: { ...line, style: (Skia, paint) => paint.setBlendMode(BlendMode.Clear) },
   spray: {
     draw: drawSpray,

@@ -114,7 +114,7 @@ export function createTiles(Skia, grid) {
 
   // Without anti-aliasing, neighbours share their edge exactly at any zoom.
   function drawImages(canvas) {
-    const mipmaps = grid.isShownSmaller ? MipmapMode.Linear : MipmapMode.None;
+    const mipmaps = grid.isShownSmaller ? MipmapMode.Nearest : MipmapMode.None;
     canvas.translate(left, top);
     canvas.scale(1 / scale, 1 / scale);
     for (const [index, image] of images) {
