@@ -3,7 +3,7 @@ require('../bench/support/source');
 const fs = require('node:fs');
 const path = require('node:path');
 const { PNG } = require('pngjs');
-const { loadSkia } = require('../test-support/skia');
+const { startSkia } = require('../test-support/skia');
 const { buildSketches } = require('./build-sketches');
 
 const OUTPUT = path.join(__dirname, '../docs/images/sketches.png');
@@ -17,7 +17,7 @@ async function drawContactSheet() {
   buildSketches();
   const { renderPng } = require('../src/canvas/renderPicture');
   const { CATEGORIES, sketches } = require('../src/sketches');
-  const Skia = await loadSkia();
+  const Skia = await startSkia();
 
   const rows = CATEGORIES.map((category) => sketches.filter((sketch) => sketch.category === category));
   const offsetOf = (index) => GAP + index * (CELL + GAP);

@@ -1,9 +1,10 @@
 import { CANVAS_SIZE } from '@shared-drawing/protocol';
+import { createChore } from '../steps';
 import { coverSoftEdge } from './coverSoftEdge';
 import { STRIDE, WALL, WHOLE_PAGE, blankGrid, indexAt, readGrid } from './grid';
-import { regionFrom } from './region';
+import { isSameRegion, regionFrom } from './region';
 import { TOLERANCE, searchArea } from './searchArea';
-import { readSketchAreas } from './sketchAreas';
+import { createSketchAreas, readLinesInSteps } from './sketchAreas';
 import { traceOutlines } from './traceOutlines';
 
 const isOnPage = (x, y) => x >= 0 && y >= 0 && x <= CANVAS_SIZE && y <= CANVAS_SIZE;
@@ -16,13 +17,16 @@ const toPixel = (value) => Math.min(Math.floor(value), CANVAS_SIZE - 1);
 export function createAreaFinder(Skia, { sketch, drawPaint, getStrokes }) {
   let sketchAreas = null;
 
-  function loadSketchAreas() {
-    if (sketch) sketchAreas ??= readSketchAreas(Skia, sketch);
-    return sketchAreas;
+  function* readSketch() {
+    sketchAreas = createSketchAreas(yield* readLinesInSteps(Skia, sketch));
   }
+  const preparation = createChore(() => sketch && !sketchAreas && readSketch());
 
-  const sketchAreaAt = (x, y) =>
-    (isOnPage(x, y) && loadSketchAreas()?.nearestTo(toPixel(x), toPixel(y))) || null;
+  function sketchSpotAt(x, y) {
+    if (!sketch || !isOnPage(x, y)) return null;
+    while (preparation.step());
+    return sketchAreas.nearestTo(toPixel(x), toPixel(y));
+  }
 
   function regionIn(grid, band, pageIndex) {
     const start = pageIndex - band.top * STRIDE;
@@ -30,13 +34,12 @@ export function createAreaFinder(Skia, { sketch, drawPaint, getStrokes }) {
     const isBarePaper = oldColor >>> 24 <= TOLERANCE;
     const { runs, rim } = searchArea(grid, start);
     const bleed = isBarePaper && rim.some((at) => grid[at] !== WALL);
-    const starts = runs
-      .filter((_, i) => i % 2 === 0)
-      .concat(
-        isBarePaper ? [] : coverSoftEdge({ grid, band, rim }, { oldColor, start, strokes: getStrokes() }),
-        sketch ? sketchAreas.reachUnderLines(grid, band, rim) : [],
-      );
-    return regionFrom(traceOutlines(grid, starts, band.top), { bleed });
+    const runStarts = runs.filter((_, i) => i % 2 === 0);
+    const softEdge = isBarePaper
+      ? []
+      : coverSoftEdge({ grid, band, rim }, { oldColor, start, strokes: getStrokes() });
+    const underLines = sketch ? sketchAreas.reachUnderLines(grid, band, rim) : [];
+    return regionFrom(traceOutlines(grid, runStarts.concat(softEdge, underLines), band.top), { bleed });
   }
 
   // Lines stop the search as walls, not as a colour, or a black fill would run along them.
@@ -46,11 +49,22 @@ export function createAreaFinder(Skia, { sketch, drawPaint, getStrokes }) {
     return regionIn(grid, area.band, index);
   }
 
+  function wholeRegionOf(spot) {
+    spot.area.region ??= regionInSketch(blankGrid(spot.area.band), spot);
+    return spot.area.region;
+  }
+
+  // Most colouring is fills alone. An area that is bare or was last filled whole has one colour.
+  function isOneColor(spot) {
+    const latest = getStrokes().findLast(
+      ({ tool, points: [[x, y]] }) => tool !== 'fill' || sketchSpotAt(x, y)?.area === spot.area,
+    );
+    return !latest || (latest.tool === 'fill' && isSameRegion(latest.region, wholeRegionOf(spot)));
+  }
+
   return {
-    /** Does ahead of time the part of the first tap that does not depend on it. */
-    prepare() {
-      loadSketchAreas();
-    },
+    /** Takes one short step of the work that a first tap would wait for; false if none was left. */
+    prepare: preparation.step,
 
     /** The area of one colour around a point, bounded by sketch lines and paint. */
     fillRegionAt(x, y) {
@@ -58,19 +72,20 @@ export function createAreaFinder(Skia, { sketch, drawPaint, getStrokes }) {
         if (!isOnPage(x, y)) return null;
         return regionIn(readGrid(Skia, WHOLE_PAGE, drawPaint), WHOLE_PAGE, indexAt(toPixel(x), toPixel(y)));
       }
-      const spot = sketchAreaAt(x, y);
-      return spot && regionInSketch(readGrid(Skia, spot.area.band, drawPaint), spot);
+      const spot = sketchSpotAt(x, y);
+      if (!spot) return null;
+      if (isOneColor(spot)) return wholeRegionOf(spot);
+      return regionInSketch(readGrid(Skia, spot.area.band, drawPaint), spot);
     },
 
     /** The area around a point bounded by sketch lines alone. */
     sketchRegionAt(x, y) {
-      const spot = sketchAreaAt(x, y);
-      if (!spot) return null;
-      spot.area.region ??= regionInSketch(blankGrid(spot.area.band), spot);
-      return spot.area.region;
+      const spot = sketchSpotAt(x, y);
+      return spot && wholeRegionOf(spot);
     },
 
     dispose() {
+      preparation.drop();
       sketchAreas = null;
     },
   };

@@ -22,6 +22,8 @@ function signedArea(outline) {
 
 export const bleeds = (region) => signedArea(region[0]) > 0;
 
+export const isSameRegion = (one, other) => one === other || JSON.stringify(one) === JSON.stringify(other);
+
 function toOutline(corners, reversed) {
   const outline = [];
   for (let n = 0, x = 0, y = 0; n < corners.length; n += 2) {

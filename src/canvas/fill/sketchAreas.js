@@ -1,6 +1,18 @@
 import { CANVAS_SIZE } from '@shared-drawing/protocol';
 import { drawSketchLines } from '../sketchLines';
-import { FOUND, STEPS, STRIDE, WALL, WHOLE_PAGE, indexAt, isFound, readGrid, rowAt } from './grid';
+import {
+  FOUND,
+  FRAME,
+  STEPS,
+  STRIDE,
+  WALL,
+  WHOLE_PAGE,
+  blankGrid,
+  indexAt,
+  isFound,
+  readGrid,
+  rowAt,
+} from './grid';
 import { TOLERANCE, searchArea } from './searchArea';
 
 // Lines are at least 5 pixels wide, so two areas can each reach this far under one and not meet.
@@ -9,6 +21,7 @@ const LONGEST_TIP = 64;
 const TIP_WIDTH = 3;
 const SOLID = 250;
 
+const ROWS_PER_STEP = 256;
 const FARTHEST_TAP = 48;
 const SLIVER_PIXELS = 24;
 
@@ -23,23 +36,37 @@ function* ringAround(x, y, radius) {
   }
 }
 
-function describeArea(runs) {
-  const pairs = [];
+// An area's band leaves room for its tips.
+function measureArea(runs) {
   let pixels = 0;
+  let first = runs[0];
+  let last = runs[0];
   for (let i = 0; i < runs.length; i += 2) {
-    pairs.push(runs[i]);
     pixels += runs[i + 1] - runs[i];
+    if (runs[i] < first) first = runs[i];
+    if (runs[i] > last) last = runs[i];
   }
-  const firsts = Int32Array.from(pairs).sort();
   const reach = LONGEST_TIP + UNDER_LINE;
-  const top = Math.max(0, rowAt(firsts[0]) - reach);
-  const bottom = Math.min(CANVAS_SIZE, rowAt(firsts[firsts.length - 1]) + 1 + reach);
-  return { runs, pixels, band: { top, bottom } };
+  const top = Math.max(0, rowAt(first) - reach);
+  const bottom = Math.min(CANVAS_SIZE, rowAt(last) + 1 + reach);
+  return { pixels, band: { top, bottom } };
 }
 
-/** The closed areas of a sketch, each searched when first touched. */
-export function readSketchAreas(Skia, sketch) {
-  const lines = readGrid(Skia, WHOLE_PAGE, (canvas) => drawSketchLines(Skia, canvas, sketch));
+/** Gives a grid of the whole page with a sketch's lines on it. */
+export function* readLinesInSteps(Skia, sketch) {
+  const lines = blankGrid(WHOLE_PAGE);
+  const frameRows = FRAME * STRIDE;
+  for (let top = 0; top < CANVAS_SIZE; top += ROWS_PER_STEP) {
+    const band = { top, bottom: top + ROWS_PER_STEP };
+    const part = readGrid(Skia, band, (canvas) => drawSketchLines(Skia, canvas, sketch));
+    lines.set(part.subarray(frameRows, -frameRows), frameRows + top * STRIDE);
+    yield;
+  }
+  return lines;
+}
+
+/** The closed areas between `lines`, each searched when first touched. */
+export function createSketchAreas(lines) {
   // Once searched, an area's pixels in `lines` hold its number.
   const areas = [null];
 
@@ -49,7 +76,7 @@ export function readSketchAreas(Skia, sketch) {
     lines[index] = 0;
     const { runs, rim } = searchArea(lines, index);
     for (let i = 0; i < runs.length; i += 2) lines.fill(areas.length, runs[i], runs[i + 1]);
-    areas.push({ ...describeArea(runs), rim });
+    areas.push({ ...measureArea(runs), rim });
     return areas[areas.length - 1];
   }
 
@@ -84,24 +111,33 @@ export function readSketchAreas(Skia, sketch) {
    */
   function reachUnderLines(grid, band, rim) {
     const offset = band.top * STRIDE;
+    const [right, down, left, up] = STEPS;
     const added = [];
-    function grow(frontier, steps, allows) {
-      const met = [];
-      for (let step = 0, ring = frontier; step < steps && ring.length > 0; step++) {
-        const next = [];
-        for (const at of ring) {
-          if (isFound(grid[at]) || !allows(at + offset)) continue;
-          grid[at] = FOUND;
-          added.push(at);
-          next.push(at + STEPS[0], at + STEPS[1], at + STEPS[2], at + STEPS[3]);
-        }
-        met.push(next);
-        ring = next;
-      }
-      return met;
+
+    function take(at, allows) {
+      if (!allows(at + offset) || isFound(grid[at])) return;
+      grid[at] = FOUND;
+      added.push(at);
     }
-    const aroundTips = grow(rim, LONGEST_TIP, isInTip);
-    grow(rim.concat(...aroundTips), UNDER_LINE, isUnderLine);
+
+    // Takes the allowed neighbours of `added` from `from` on, a ring at a time.
+    function spread(from, rings, allows) {
+      for (let ring = 0, next = from; ring < rings && next < added.length; ring++) {
+        for (const end = added.length; next < end; next++) {
+          take(added[next] + right, allows);
+          take(added[next] + down, allows);
+          take(added[next] + left, allows);
+          take(added[next] + up, allows);
+        }
+      }
+    }
+
+    for (const at of rim) take(at, isInTip);
+    spread(0, LONGEST_TIP - 1, isInTip);
+    const firstUnderLine = added.length;
+    spread(0, 1, isUnderLine);
+    for (const at of rim) take(at, isUnderLine);
+    spread(firstUnderLine, UNDER_LINE - 1, isUnderLine);
     return added;
   }
 

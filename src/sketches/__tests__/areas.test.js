@@ -1,9 +1,10 @@
 import { sketches } from '..';
-import { loadSkia } from '../../../test-support/skia';
+import { startSkia } from '../../../test-support/skia';
 import { createAreaFinder, paintFill } from '../../canvas/fill';
 import { STEPS, WALL, WHOLE_PAGE, columnAt, hexOf, readGrid, rowAt } from '../../canvas/fill/grid';
 import { TOLERANCE, searchArea } from '../../canvas/fill/searchArea';
-import { drawSketchLines } from '../../canvas/sketchLines';
+import { readLinesInSteps } from '../../canvas/fill/sketchAreas';
+import { finish } from '../../canvas/steps';
 
 const SMALLEST_AREA = 400;
 const THICKER_BY = 4;
@@ -11,10 +12,10 @@ const AREAS_BY_LEVEL = { bold: [10, 25], medium: [26, 79], intricate: [80, Infin
 
 let Skia;
 beforeAll(async () => {
-  Skia = await loadSkia();
+  Skia = await startSkia();
 });
 
-const linesOf = (sketch) => readGrid(Skia, WHOLE_PAGE, (canvas) => drawSketchLines(Skia, canvas, sketch));
+const linesOf = (sketch) => finish(readLinesInSteps(Skia, sketch));
 const placeOf = (index) => `${columnAt(index)},${rowAt(index)}`;
 
 /** The areas between lines that are more than slivers. */

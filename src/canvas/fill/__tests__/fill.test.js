@@ -1,5 +1,5 @@
 import { CANVAS_SIZE, LIMITS } from '@shared-drawing/protocol';
-import { loadSkia } from '../../../../test-support/skia';
+import { startSkia } from '../../../../test-support/skia';
 import { WHOLE, circle, openPage, through } from './page';
 
 const RED = '#FF0000';
@@ -26,7 +26,7 @@ function open(sketch) {
 }
 
 beforeAll(async () => {
-  Skia = await loadSkia();
+  Skia = await startSkia();
 });
 afterEach(() => page.dispose());
 
@@ -172,6 +172,17 @@ describe('on a sketch', () => {
     page.fill(260, 300, RED);
     const shown = page.look(AROUND_RING);
     expect([shown.colorAt(260, 300), shown.colorAt(340, 300)]).toEqual([RED, WHITE]);
+  });
+
+  test('an area divided by a stroke stays divided once one half is filled', () => {
+    open(DISC);
+    page.fill(300, 300, BLUE);
+    page.draw(through([300, 200], [300, 400]));
+    page.fill(260, 300, RED);
+    page.fill(50, 50, BLACK);
+    page.fill(260, 300, CYAN);
+    const shown = page.look(AROUND_RING);
+    expect([260, 300, 340].map((x) => shown.colorAt(x, 300))).toEqual([CYAN, BLACK, BLUE]);
   });
 
   test('a needle of an area is filled to its tip, and refilled', () => {

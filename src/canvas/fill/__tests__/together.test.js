@@ -1,5 +1,5 @@
 import { createMemoryServer } from '../../../../backend/testing/memoryServer';
-import { loadSkia } from '../../../../test-support/skia';
+import { startSkia } from '../../../../test-support/skia';
 import { createDevice } from '../../../sync/__tests__/simulatedDevice';
 import { circle, openPage, photograph } from './page';
 
@@ -15,7 +15,7 @@ let ann;
 let ben;
 
 beforeAll(async () => {
-  Skia = await loadSkia();
+  Skia = await startSkia();
 });
 
 beforeEach(async () => {
