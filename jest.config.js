@@ -67,5 +67,7 @@ const browser = {
 
 module.exports = {
   projects: [server, logic, phone('ios', getIOSPreset()), phone('android', getAndroidPreset()), browser],
+  // A browser test keeps Chromium and a server busy as well as its worker.
+  maxWorkers: '50%',
   testTimeout: 60_000,
 };

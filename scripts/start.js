@@ -16,7 +16,7 @@ async function phoneAddress(appUrl) {
     await sleep(500, undefined, { ref: false });
     try {
       const response = await fetch(`${appUrl}/_expo/link?platform=android`, { redirect: 'manual' });
-      if (response.headers.has('location')) return response.headers.get('location');
+      if (response.headers.has('location')) return response.headers.get('location').split('?')[0];
     } catch (error) {
       if (!error.cause?.code) throw error;
     }
