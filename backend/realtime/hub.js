@@ -76,14 +76,13 @@ function createHub({ store, bus, presence, limits, logger }) {
 
         // To be called once, when the transport has ended. Resolves when its last write has been shared.
         async disconnect() {
-          room.remove(connection);
-          if (room.connections().length === 0) {
-            rooms.delete(access.sessionId);
-            room.close();
-          }
           await place.leave();
-          (rooms.get(access.sessionId) ?? room).share({ kind: 'presence' });
+          room.share({ kind: 'presence' });
           await connection.finished();
+          room.remove(connection);
+          if (room.connections().length > 0) return;
+          rooms.delete(access.sessionId);
+          room.close();
         },
       };
     },
