@@ -1,6 +1,7 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
+const { noRequireCycle } = require('./scripts/support/noRequireCycle');
 
 const APP = ['App.js', 'index*.js', 'src/**', 'packages/**'];
 const TESTS = ['**/*.test.js', '**/__tests__/**', 'backend/{tests,testing}/**', 'test-support/**', 'e2e/**'];
@@ -60,9 +61,11 @@ module.exports = defineConfig([
   expo.map(withoutGlobals),
   {
     languageOptions: { ecmaVersion: 'latest', globals: globals.commonjs },
+    plugins: { local: { rules: { 'no-require-cycle': noRequireCycle } } },
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
-      'import/no-cycle': ['error', { commonjs: true, ignoreExternal: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'local/no-require-cycle': 'error',
       'import/no-unresolved': ['error', { commonjs: true }],
       'no-restricted-syntax': [
         'error',

@@ -18,6 +18,7 @@ test('npm start steps around a busy port, serves the app, and leaves nothing run
       PATH: process.env.PATH,
       PORT: squatter.address().port,
       DATA_DIR: dataDir,
+      // Expo then downloads no debugger and announces nothing on the network.
       EXPO_UNSTABLE_HEADLESS: '1',
     },
     stdio: ['ignore', 'pipe', 'inherit'],
