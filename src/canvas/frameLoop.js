@@ -66,8 +66,12 @@ export function createFrameLoop(Skia, { drawing, renderer, camera, host, isTouch
 
     const livePoints = liveStrokes.reduce((sum, { points }) => sum + points.length, 0);
     const latest = [camera.view, livePoints, ...renderer.shown()];
-    if (latest.some((part, index) => part !== shown[index])) show(liveStrokes);
-    shown = latest;
+    // Sending a whole replayed page to the GPU is a frame's work by itself.
+    if (isReplaying && renderer.isCurrent()) requestFrame();
+    else if (latest.some((part, index) => part !== shown[index])) {
+      shown = latest;
+      show(liveStrokes);
+    }
 
     noteReplaying();
     afterFrame({ isIdle: !hasMoreWork && !isMoving });
@@ -76,6 +80,7 @@ export function createFrameLoop(Skia, { drawing, renderer, camera, host, isTouch
   }
 
   return {
+    requestFrame,
     /** Asks for a new picture of the screen. */
     invalidate() {
       shown = [];

@@ -92,7 +92,7 @@ export function createRenderer(Skia, { sketch }) {
       canvas.restore();
     },
 
-    drawPaint: (canvas) => page.layer.tiles.draw(canvas),
+    drawPaint: page.layer.tiles.copyTo,
 
     /** A PNG from the cached bitmaps, or null while they are behind. */
     thumbnailPng(size) {

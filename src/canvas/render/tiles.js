@@ -1,6 +1,6 @@
-import { createBitmap, recordPicture, TRANSPARENT } from '../bitmap';
+import { createBitmap, recordPicture } from '../bitmap';
 import { encloses, intersect, isEmpty, overlaps, toRect, unite } from '../boxes';
-import { ClipOp, FilterMode, MipmapMode } from '../skiaEnums';
+import { BlendMode, ClipOp, FilterMode, MipmapMode } from '../skiaEnums';
 
 const TILE = 256;
 const BYTES_PER_PIXEL = 4;
@@ -49,14 +49,20 @@ export function createTiles(Skia, grid) {
     return indexes;
   }
 
+  // Replacing pixels is ten times quicker than blending them. A tile with no image is transparent.
+  function copyTile(canvas, index, image) {
+    const pixels = pixelsOfTile(index);
+    const paint = Skia.Paint();
+    paint.setAntiAlias(false);
+    paint.setBlendMode(image ? BlendMode.Src : BlendMode.Clear);
+    if (image) canvas.drawImage(image, pixels.left, pixels.top, paint);
+    else canvas.drawRect(toRect(pixels), paint);
+    paint.dispose();
+  }
+
   function* copyTiles(canvas, source, indexes) {
     for (const index of indexes) {
-      const pixels = pixelsOfTile(index);
-      canvas.save();
-      canvas.clipRect(toRect(pixels), ClipOp.Intersect, false);
-      canvas.clear(TRANSPARENT);
-      if (source?.has(index)) canvas.drawImage(source.get(index), pixels.left, pixels.top);
-      canvas.restore();
+      copyTile(canvas, index, source?.get(index));
       yield;
     }
   }
@@ -128,6 +134,8 @@ export function createTiles(Skia, grid) {
     box: boxOfGrid(grid),
     images,
     repaint,
+    /** Copies the pixels one for one onto an empty canvas. */
+    copyTo: (canvas) => images.forEach((image, index) => copyTile(canvas, index, image)),
     draw(canvas) {
       picture ??= recordPicture(Skia, toRect(boxOfGrid(grid)), drawImages);
       canvas.drawPicture(picture);
