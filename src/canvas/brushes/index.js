@@ -1,6 +1,6 @@
 import { toRect, unite } from '../boxes';
 import { clipToRegion, paintFill } from '../fill';
-import { BlendMode, PaintStyle, StrokeCap, StrokeJoin } from '../skiaEnums';
+import { BlendMode, ClipOp, PaintStyle, StrokeCap, StrokeJoin } from '../skiaEnums';
 import { finish } from '../steps';
 import { BRUSHES } from './brushes';
 import { extentOf } from './pieces';
@@ -16,6 +16,13 @@ function makePaint(Skia, stroke) {
   paint.setColor(Skia.Color(stroke.color));
   style?.(Skia, paint, stroke);
   return paint;
+}
+
+/** Opens a layer over `boxes`, until the caller restores the canvas. */
+export function beginLayer(canvas, boxes) {
+  // A clip, because on phones saveLayer reads its bounds argument after freeing it.
+  canvas.clipRect(toRect(boxes.reduce(unite)), ClipOp.Intersect, false);
+  canvas.saveLayer();
 }
 
 /** With `isOwnLayer`, the canvas holds this stroke alone, and see-through pieces replace each other. */
@@ -45,7 +52,7 @@ export function* paintStrokeInSteps(Skia, canvas, stroke, isWanted) {
   const needsLayer = pieces.length > 1 && BRUSHES[stroke.tool].isSeeThrough;
   const depth = canvas.save();
   if (stroke.region) clipToRegion(Skia, canvas, stroke.region);
-  if (needsLayer) canvas.saveLayer(undefined, toRect(pieces.reduce(unite)));
+  if (needsLayer) beginLayer(canvas, pieces);
   yield* paintPieces(Skia, canvas, stroke, pieces, needsLayer);
   canvas.restoreToCount(depth);
 }

@@ -1,6 +1,6 @@
 import { PAPER } from '../bitmap';
-import { encloses, toRect, unite } from '../boxes';
-import { paintPieces } from '../brushes';
+import { encloses, unite } from '../boxes';
+import { beginLayer, paintPieces } from '../brushes';
 import { BRUSHES } from '../brushes/brushes';
 import { piecesFrom } from '../brushes/pieces';
 import { clipToRegion } from '../fill';
@@ -60,7 +60,7 @@ export function createLiveInk(Skia, firstSeen, firstGrid) {
       const needsLayer = isSeeThrough && boxes.length > 1;
       const depth = canvas.save();
       if (stroke.region) clipToRegion(Skia, canvas, stroke.region);
-      if (needsLayer) canvas.saveLayer(undefined, toRect(boxes.reduce(unite)));
+      if (needsLayer) beginLayer(canvas, boxes);
       start.tiles?.draw(canvas);
       finish(paintPieces(Skia, canvas, stroke, pieces, needsLayer));
       canvas.restoreToCount(depth);
