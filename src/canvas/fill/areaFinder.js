@@ -1,11 +1,15 @@
 import { CANVAS_SIZE } from '@shared-drawing/protocol';
-import { createChore } from '../steps';
+import { createChore, finish } from '../steps';
 import { coverSoftEdge } from './coverSoftEdge';
 import { STRIDE, WALL, WHOLE_PAGE, blankGrid, indexAt, readGrid } from './grid';
 import { isSameRegion, regionFrom } from './region';
 import { TOLERANCE, searchArea } from './searchArea';
 import { createSketchAreas, readLinesInSteps } from './sketchAreas';
 import { traceOutlines } from './traceOutlines';
+
+// Large areas are slow to outline, and these points find them ahead of the first tap.
+const PROBES = [0.02, 0.35, 0.65, 0.98].map((share) => share * CANVAS_SIZE);
+const LARGE_AREA = CANVAS_SIZE ** 2 / 16;
 
 const isOnPage = (x, y) => x >= 0 && y >= 0 && x <= CANVAS_SIZE && y <= CANVAS_SIZE;
 const toPixel = (value) => Math.min(Math.floor(value), CANVAS_SIZE - 1);
@@ -19,38 +23,49 @@ export function createAreaFinder(Skia, { sketch, drawPaint, getStrokes }) {
 
   function* readSketch() {
     sketchAreas = createSketchAreas(yield* readLinesInSteps(Skia, sketch));
+    for (const y of PROBES) {
+      for (const x of PROBES) {
+        yield;
+        const spot = sketchSpotAt(x, y);
+        if (spot?.area.pixels > LARGE_AREA) yield* wholeRegionOf(spot);
+      }
+    }
   }
   const preparation = createChore(() => sketch && !sketchAreas && readSketch());
 
   function sketchSpotAt(x, y) {
     if (!sketch || !isOnPage(x, y)) return null;
-    while (preparation.step());
+    while (!sketchAreas) preparation.step();
     return sketchAreas.nearestTo(toPixel(x), toPixel(y));
   }
 
-  function regionIn(grid, band, pageIndex) {
+  function* regionIn(grid, band, pageIndex) {
     const start = pageIndex - band.top * STRIDE;
     const oldColor = grid[start];
     const isBarePaper = oldColor >>> 24 <= TOLERANCE;
     const { runs, rim } = searchArea(grid, start);
+    yield;
     const bleed = isBarePaper && rim.some((at) => grid[at] !== WALL);
     const runStarts = runs.filter((_, i) => i % 2 === 0);
     const softEdge = isBarePaper
       ? []
       : coverSoftEdge({ grid, band, rim }, { oldColor, start, strokes: getStrokes() });
     const underLines = sketch ? sketchAreas.reachUnderLines(grid, band, rim) : [];
-    return regionFrom(traceOutlines(grid, runStarts.concat(softEdge, underLines), band.top), { bleed });
+    yield;
+    const borders = traceOutlines(grid, runStarts.concat(softEdge, underLines), band.top);
+    yield;
+    return regionFrom(borders, { bleed });
   }
 
   // Lines stop the search as walls, not as a colour, or a black fill would run along them.
-  function regionInSketch(grid, { area, index }) {
+  function* regionInSketch(grid, { area, index }) {
     const offset = area.band.top * STRIDE;
     for (const at of area.rim) grid[at - offset] = WALL;
-    return regionIn(grid, area.band, index);
+    return yield* regionIn(grid, area.band, index);
   }
 
-  function wholeRegionOf(spot) {
-    spot.area.region ??= regionInSketch(blankGrid(spot.area.band), spot);
+  function* wholeRegionOf(spot) {
+    spot.area.region ??= yield* regionInSketch(blankGrid(spot.area.band), spot);
     return spot.area.region;
   }
 
@@ -59,7 +74,7 @@ export function createAreaFinder(Skia, { sketch, drawPaint, getStrokes }) {
     const latest = getStrokes().findLast(
       ({ tool, points: [[x, y]] }) => tool !== 'fill' || sketchSpotAt(x, y)?.area === spot.area,
     );
-    return !latest || (latest.tool === 'fill' && isSameRegion(latest.region, wholeRegionOf(spot)));
+    return !latest || (latest.tool === 'fill' && isSameRegion(latest.region, finish(wholeRegionOf(spot))));
   }
 
   return {
@@ -70,18 +85,19 @@ export function createAreaFinder(Skia, { sketch, drawPaint, getStrokes }) {
     fillRegionAt(x, y) {
       if (!sketch) {
         if (!isOnPage(x, y)) return null;
-        return regionIn(readGrid(Skia, WHOLE_PAGE, drawPaint), WHOLE_PAGE, indexAt(toPixel(x), toPixel(y)));
+        const grid = readGrid(Skia, WHOLE_PAGE, drawPaint);
+        return finish(regionIn(grid, WHOLE_PAGE, indexAt(toPixel(x), toPixel(y))));
       }
       const spot = sketchSpotAt(x, y);
       if (!spot) return null;
-      if (isOneColor(spot)) return wholeRegionOf(spot);
-      return regionInSketch(readGrid(Skia, spot.area.band, drawPaint), spot);
+      if (isOneColor(spot)) return finish(wholeRegionOf(spot));
+      return finish(regionInSketch(readGrid(Skia, spot.area.band, drawPaint), spot));
     },
 
     /** The area around a point bounded by sketch lines alone. */
     sketchRegionAt(x, y) {
       const spot = sketchSpotAt(x, y);
-      return spot && wholeRegionOf(spot);
+      return spot && finish(wholeRegionOf(spot));
     },
 
     dispose() {

@@ -1,5 +1,5 @@
 import { CANVAS_SIZE } from '@shared-drawing/protocol';
-import { FOUND, STEPS, WALL, columnAt, rowAt } from './grid';
+import { FOUND, STEPS, WALL, columnAt, isFound, rowAt } from './grid';
 
 const TRACED = FOUND + 1;
 const UP = 3;
@@ -46,10 +46,11 @@ function walk(grid, start, top) {
  * `x, y, heading` in half-pixels, clockwise around the area and anticlockwise around a hole.
  */
 export function traceOutlines(grid, starts, top) {
+  const leftEdges = starts.filter((start) => !isFound(grid[start - 1]));
   const borders = [];
-  for (const start of starts) {
-    const before = grid[start - 1];
-    if (grid[start] !== TRACED && !(before > 0 && before < WALL)) borders.push(walk(grid, start, top));
+  // In page order, so that an area gives the same borders wherever in it the search began.
+  for (const start of Int32Array.from(leftEdges).sort()) {
+    if (grid[start] !== TRACED) borders.push(walk(grid, start, top));
   }
   return borders;
 }

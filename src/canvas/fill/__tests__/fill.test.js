@@ -1,4 +1,5 @@
 import { CANVAS_SIZE, LIMITS } from '@shared-drawing/protocol';
+import { createAreaFinder } from '..';
 import { startSkia } from '../../../../test-support/skia';
 import { WHOLE, circle, openPage, through } from './page';
 
@@ -82,8 +83,8 @@ describe('on a blank canvas', () => {
     expect(shown.count((red, green, _blue, x, y) => isOutside(x, y) && red !== green)).toBe(0);
   });
 
-  test.each([1, 3, 12])('a pencil outline %i px wide holds the fill in', (size) => {
-    page.draw(circle(1000, 1000, 800), { tool: 'pencil', size, color: '#2C3E50' });
+  test.each([1, 2, 3, 12])('a pale pencil outline %i px wide holds the fill in', (size) => {
+    page.draw(circle(1000, 1000, 800), { tool: 'pencil', size, color: '#F8CFA9' });
     page.fill(1000, 1000, RED);
     const shown = page.look(WHOLE);
     expect([shown.colorAt(1000, 1000), shown.colorAt(50, 50)]).toEqual([RED, WHITE]);
@@ -125,7 +126,9 @@ describe('on a blank canvas', () => {
     ['outline itself', 384, 20],
   ])('changing the colour of the %s again and again keeps its shape', (_what, x, size) => {
     page.draw(RING, { size });
-    const regions = [RED, CYAN, BLUE, RED, CYAN].map((color) => page.fill(x, 300, color).region);
+    const regions = [RED, CYAN, BLUE, RED, CYAN].map(
+      (color, turn) => page.fill(x, 290 + 5 * turn, color).region,
+    );
     expect(regions.slice(2)).toEqual([regions[1], regions[1], regions[1]]);
     expect(page.look(AROUND_RING).colorAt(200, 200)).toBe(WHITE);
   });
@@ -183,6 +186,16 @@ describe('on a sketch', () => {
     page.fill(260, 300, CYAN);
     const shown = page.look(AROUND_RING);
     expect([260, 300, 340].map((x) => shown.colorAt(x, 300))).toEqual([CYAN, BLACK, BLUE]);
+  });
+
+  test('a tap finds the same area before, during and after the work done ahead of it', () => {
+    const regions = [0, 3, 11, Infinity].map((steps) => {
+      const areas = createAreaFinder(Skia, { sketch: DISC, getStrokes: () => [] });
+      for (let step = 0; step < steps && areas.prepare(); step++);
+      return areas.fillRegionAt(50, 50);
+    });
+    open(DISC);
+    expect(regions).toEqual(Array(4).fill(page.areas.sketchRegionAt(50, 50)));
   });
 
   test('a needle of an area is filled to its tip, and refilled', () => {
