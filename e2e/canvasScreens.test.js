@@ -122,7 +122,7 @@ describe('undo', () => {
     await artist.page.mouse.down();
     await expectRows(artist, rows, [false, false, false, false]);
     await artist.page.mouse.up();
-    for (const _ of rows) await artist.press('Redo');
+    for (let step = 0; step < rows.length; step++) await artist.press('Redo');
     await expectRows(artist, rows, [true, true, true, true]);
   });
 

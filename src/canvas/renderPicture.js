@@ -2,7 +2,9 @@ import { CANVAS_SIZE } from '@shared-drawing/protocol';
 import { createBitmap, PAPER, TRANSPARENT } from './bitmap';
 import { overlaps } from './boxes';
 import { paintStrokesInSteps } from './brushes';
+import { createPngSheet } from './pngSheet';
 import { recordSketch } from './render/sketchLayer';
+import { BlendMode } from './skiaEnums';
 import { finishInSlices } from './steps';
 
 export { OutOfMemoryError } from './bitmap';
@@ -19,31 +21,37 @@ function* paintBlock(Skia, canvas, { strokes, lines, scale, side, x, y }) {
   yield* paintStrokesInSteps(Skia, canvas, strokes, (piece) => overlaps(piece, box));
   if (lines) canvas.drawPicture(lines);
   canvas.restore();
+  canvas.drawColor(Skia.Color(PAPER), BlendMode.DstOver);
 }
 
-function* pngSteps(Skia, { strokes, sketch, size }) {
+function* pasteBlocks(Skia, sheet, { strokes, sketch, size }) {
   const side = Math.min(size, BLOCK);
   const scale = size / CANVAS_SIZE;
-  let picture, block, lines;
+  let block, lines;
   try {
-    picture = createBitmap(Skia, size, size);
     block = createBitmap(Skia, side, side);
     lines = sketch && recordSketch(Skia, sketch);
-    picture.canvas.clear(Skia.Color(PAPER));
     for (let y = 0; y < size; y += side) {
       for (let x = 0; x < size; x += side) {
         yield* paintBlock(Skia, block.canvas, { strokes, lines, scale, side, x, y });
         const image = block.snapshot();
-        picture.canvas.drawImage(image, x, y);
+        sheet.paste(image, x, y);
         image.dispose();
         yield;
       }
     }
-    return picture.toPng();
   } finally {
-    [picture, block, lines].forEach((resource) => resource?.dispose());
+    [block, lines].forEach((resource) => resource?.dispose());
   }
 }
 
 /** A PNG of `size` by `size` pixels, painted from vectors. Rejects once `signal` is aborted. */
-export const renderPng = (Skia, { signal, ...artwork }) => finishInSlices(pngSteps(Skia, artwork), signal);
+export async function renderPng(Skia, { signal, ...artwork }) {
+  const sheet = createPngSheet(Skia, artwork.size);
+  try {
+    await finishInSlices(pasteBlocks(Skia, sheet, artwork), signal);
+    return await sheet.toPng();
+  } finally {
+    sheet.dispose();
+  }
+}
