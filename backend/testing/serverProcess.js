@@ -9,7 +9,7 @@ const SERVER = path.join(__dirname, '../server.js');
 
 // Runs the real `node backend/server.js` on a free port, with its own data folder. Of the caller's
 // environment it gets only `env`, so a developer's DATABASE_URL or SMTP_URL is never touched.
-async function spawnServer({ env = {}, nodeArgs = [] } = {}) {
+async function spawnServer({ env = {}, nodeArgs = [], script = SERVER } = {}) {
   const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), 'shared-drawing-'));
   const printed = new EventEmitter().setMaxListeners(0);
   const lines = [];
@@ -27,7 +27,7 @@ async function spawnServer({ env = {}, nodeArgs = [] } = {}) {
   }
 
   async function start() {
-    child = spawn(process.execPath, [...nodeArgs, SERVER], {
+    child = spawn(process.execPath, [...nodeArgs, script], {
       env: { PATH: process.env.PATH, DATA_DIR: dataDir, PORT: String(port), ...env },
       stdio: ['ignore', 'pipe', 'pipe'],
     });

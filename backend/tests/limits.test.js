@@ -7,10 +7,10 @@ const { setClock, useServer } = require('./support/testServer');
 
 const nested = (levels) => (levels === 0 ? 1 : [nested(levels - 1)]);
 
-// More than the kernel's buffers on both ends of a loopback connection can hold.
-async function drawTwentyMegabytes(socket) {
+// More than the kernel's buffers hold for a connection that is not being read.
+async function drawSevenMegabytes(socket) {
   const stroke = makeStroke({ length: 10_000 });
-  await times(110, () => socket.commit(makeStroke({ points: stroke.points })));
+  await times(40, () => socket.commit(makeStroke({ points: stroke.points })));
 }
 
 describe('with the real limits', () => {
@@ -53,10 +53,10 @@ describe('with the real limits', () => {
   test('a reader that pauses holds nobody up, and then gets everything in order', async () => {
     const { ann, bob } = await sitDown(server);
     bob.ws.pause();
-    await drawTwentyMegabytes(ann);
+    await drawSevenMegabytes(ann);
     bob.ws.resume();
-    await bob.receive({ seq: 110 });
-    expect(seqsSeenBy(bob)).toEqual(countTo(110));
+    await bob.receive({ seq: 40 });
+    expect(seqsSeenBy(bob)).toEqual(countTo(40));
   });
 });
 
@@ -137,7 +137,7 @@ describe('with little patience', () => {
     bob.ws.pause();
     const beating = setInterval(() => bob.send({ type: EVENTS.heartbeat }), 100);
     bob.closed.then(() => clearInterval(beating));
-    await drawTwentyMegabytes(ann);
+    await drawSevenMegabytes(ann);
     await seesPartnerLeave(ann);
     bob.ws.resume();
     expect(await bob.closed).toBe(1006);
