@@ -91,6 +91,8 @@ module.exports = defineConfig([
   { files: TESTS, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   // These also hand functions to a page in Chromium.
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  // The load bench installs its own packages when it is first run.
+  { files: ['bench/load/**'], rules: { 'import/no-unresolved': 'off' } },
   { files: ['**/*.web.js'], languageOptions: { globals: globals.browser } },
   {
     files: [...APP, 'backend/**'],

@@ -1,3 +1,4 @@
+const os = require('node:os');
 const { run } = require('./programs');
 
 const EXPO_CLI = require.resolve('expo/bin/cli');
@@ -7,7 +8,9 @@ const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT
 
 /** Runs `expo export` for production. Only its warnings and errors are shown. */
 function exportApp(args, env) {
-  run(process.execPath, [EXPO_CLI, 'export', ...args], {
+  // Left to itself, Metro uses one core of two.
+  const workers = ['--max-workers', String(os.availableParallelism())];
+  run(process.execPath, [EXPO_CLI, 'export', ...workers, ...args], {
     env: { ...process.env, ...EXPO_ENV, ...env, NODE_ENV: 'production' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
