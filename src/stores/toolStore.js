@@ -19,11 +19,19 @@ export const useColors = create(
   }),
 );
 
-export const useTools = create(() => ({ tool: 'pen', paintingTool: 'pen', size: 16, stayInside: false }));
+// Each tool keeps a size of its own.
+const STARTING_SIZES = { pen: 16, marker: 44, pencil: 12, spray: 44, fill: 60, eraser: 48 };
+
+export const useTools = create(() => ({
+  tool: 'pen',
+  paintingTool: 'pen',
+  sizes: STARTING_SIZES,
+  stayInside: false,
+}));
 
 export function currentBrush() {
-  const { tool, size, stayInside } = useTools.getState();
-  return { tool, size, stayInside, color: useColors.getState().color };
+  const { tool, sizes, stayInside } = useTools.getState();
+  return { tool, size: sizes[tool], stayInside, color: useColors.getState().color };
 }
 
 export function chooseTool(tool) {
@@ -31,7 +39,8 @@ export function chooseTool(tool) {
   useTools.setState(tool === 'eraser' ? { tool } : { tool, paintingTool: tool });
 }
 
-export const chooseSize = (size) => useTools.setState({ size });
+export const chooseSize = (size) =>
+  useTools.setState(({ tool, sizes }) => ({ sizes: { ...sizes, [tool]: size } }));
 
 export function toggleStayInside() {
   tick();

@@ -3,9 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { createSignal } from '../utils/signal';
 import { historyOf } from './history';
 import { createPen } from './pen';
-import { createStrokeLog, emptyContent, pictureOf, withUnsentApplied } from './strokeLog';
-
-export const SOLO_AUTHOR = 'solo';
+import { createStrokeLog, emptyContent, pictureOf, SOLO_AUTHOR, withUnsentApplied } from './strokeLog';
 
 export function stateOf(content) {
   const applied = withUnsentApplied(content);
@@ -69,7 +67,7 @@ export function createDrawing({ store, newId, submit, live = createSignal(), rel
 }
 
 // With no server to wait for, each change is confirmed as it is made.
-export function createSoloDrawing({ newId, content = emptyContent(SOLO_AUTHOR) }) {
+export function createSoloDrawing({ newId, content = emptyContent(SOLO_AUTHOR), onChange }) {
   const log = createStrokeLog(content);
   const store = createStore(() => stateOf(content));
   return createDrawing({
@@ -77,6 +75,7 @@ export function createSoloDrawing({ newId, content = emptyContent(SOLO_AUTHOR) }
     newId,
     submit(change) {
       log.confirm(change, log.lastSeq() + 1);
+      onChange?.({ ...change, order: log.lastSeq() });
       store.setState(stateOf(log.snapshot()));
     },
   });

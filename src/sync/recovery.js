@@ -1,5 +1,7 @@
 import { EVENTS } from '@shared-drawing/protocol';
-import { emptyContent, isCommit, pictureOf } from './strokeLog';
+import { emptyContent, isCommit, pictureOf, SOLO_AUTHOR, withUnsentApplied } from './strokeLog';
+
+const byOrder = (a, b) => a.order - b.order;
 
 // What to carry on from when a session is opened: the last save and the queue, either of which may be older.
 export function resumeContent({ userId, saved = emptyContent(userId), queued }) {
@@ -8,8 +10,16 @@ export function resumeContent({ userId, saved = emptyContent(userId), queued }) 
   const onlySaved = saved.unsent.filter(
     (change) => isCommit(change) && change.stroke.authorId === userId && !queuedIds.has(change.stroke.id),
   );
-  const unsent = [...onlySaved, ...queued].sort((a, b) => a.order - b.order);
+  const unsent = [...onlySaved, ...queued].sort(byOrder);
   return { ...saved, authorId: userId, unsent };
+}
+
+// A solo change's order is its seq. A stroke goes by its id, because two windows may have given out the same seq.
+export function resumeSoloContent({ saved = emptyContent(SOLO_AUTHOR), queued }) {
+  const savedIds = new Set(saved.strokes.map(({ id }) => id));
+  const isNew = (change) =>
+    isCommit(change) ? !savedIds.has(change.stroke.id) : change.order > saved.lastSeq;
+  return withUnsentApplied({ ...saved, unsent: queued.filter(isNew).sort(byOrder) });
 }
 
 // The changes that bring a server restored from a backup up to what this author had done.
@@ -25,7 +35,7 @@ export function changesLostBy(server, device) {
     if (server.undone[id] && !device.undone[id])
       changes.push({ type: EVENTS.redo, id, order: device.lastSeq + 1 });
   }
-  return changes.sort((a, b) => a.order - b.order);
+  return changes.sort(byOrder);
 }
 
 // Only their author can send those again, and may never come back to do it.

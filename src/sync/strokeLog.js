@@ -4,6 +4,8 @@ import { EVENTS } from '@shared-drawing/protocol';
 // Content is a log as plain data: `undone` maps a stroke's id to the seq of the undo that hid it,
 // and `unsent` lists this author's changes that still wait for a seq.
 
+export const SOLO_AUTHOR = 'solo';
+
 export const isCommit = (change) => change.type === EVENTS.commit;
 
 export const strokeIdOf = (change) => (isCommit(change) ? change.stroke.id : change.id);

@@ -18,7 +18,7 @@ function previewOf({ tool, color, size }) {
     id: 'preview',
     tool: tool === 'fill' || tool === 'eraser' ? 'pen' : tool,
     color: tool === 'eraser' ? colors.outline : color,
-    size: tool === 'fill' ? LIMITS.maxBrushSize : size,
+    size,
     points: [
       [middle - 8, middle + 8, 0],
       [middle + 8, middle - 8, 100],
@@ -29,7 +29,7 @@ function previewOf({ tool, color, size }) {
 
 export function SizeSlider() {
   const tool = useTools((state) => state.tool);
-  const size = useTools((state) => state.size);
+  const size = useTools((state) => state.sizes[state.tool]);
   const color = useColors((state) => state.color);
   const preview = useMemo(() => previewOf({ tool, color, size }), [tool, color, size]);
 
@@ -41,6 +41,7 @@ export function SizeSlider() {
       ) : (
         <>
           <Slider
+            key={tool}
             aria-label="Brush size"
             aria-valuemin={LIMITS.minBrushSize}
             aria-valuemax={LIMITS.maxBrushSize}

@@ -7,11 +7,12 @@ export function useSoloCanvasState({ navigation, route }) {
   return useOpenedCanvas(artworkId, () => {
     let shownId = artworkId;
     // With the id in the route, a reload in the browser comes back to this drawing.
-    function onSaved(id) {
-      if (id !== shownId && navigation.isFocused()) navigation.setParams({ artworkId: id });
+    function onKept(id) {
+      if (id === shownId || !navigation.isFocused()) return;
       shownId = id;
+      navigation.setParams({ artworkId: id });
     }
-    const opening = openSoloCanvas({ artworkId, sketchId, onSaved });
+    const opening = openSoloCanvas({ artworkId, sketchId, onKept });
     return {
       opening,
       release: () =>

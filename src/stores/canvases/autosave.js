@@ -5,6 +5,8 @@ import { reportError } from '../../services/crashReports';
 import { renderThumbnail } from './artworkCopies';
 
 const AUTOSAVE_MS = 10_000;
+const QUEUE_FULL =
+  'This device is out of storage. Your strokes stay on screen; free up some space to keep them safe.';
 
 // Saves a drawing every ten seconds, on backgrounding, on request and on closing.
 // `write({ content, thumbnail, urgent })` stores it. `store` holds `problem`, why the last save failed.
@@ -72,6 +74,7 @@ export function createAutosave({ drawing, sketchId, stored, write, readRecord })
     save,
     stop,
     reportProblem,
+    reportQueueProblem: (cause) => reportProblem(new Error(QUEUE_FULL, { cause })),
     showOn(surfaceRef) {
       surface = surfaceRef;
     },
@@ -81,6 +84,7 @@ export function createAutosave({ drawing, sketchId, stored, write, readRecord })
       stop();
       const saved = await save();
       if (saved && savedRevision && thumbnailRevision !== savedRevision) addThumbnail().catch(reportError);
+      return saved;
     },
   };
 }

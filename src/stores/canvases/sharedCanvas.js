@@ -20,9 +20,6 @@ import { defaultTitle, saveSoloCopy } from './artworkCopies';
 import { createAutosave } from './autosave';
 import { loadForEditing } from './loadForEditing';
 
-const QUEUE_FULL =
-  'This device is out of storage. Your strokes stay on screen; free up some space to keep them safe.';
-
 // The server has every confirmed stroke, so a damaged copy is simply fetched again.
 const loadUnlessDamaged = (id) =>
   loadForEditing(id).catch((error) => {
@@ -53,7 +50,7 @@ export async function openSharedCanvas({ token, user }, session) {
     newId,
     openSocket: (handlers) => openSessionSocket({ sessionId: id, token, ...handlers }),
     keepCopy: (content) => saveSoloCopy({ id: copyId, title, sketchId, content }),
-    onStorageError: (cause) => autosave.reportProblem(new Error(QUEUE_FULL, { cause })),
+    onStorageError: (cause) => autosave.reportQueueProblem(cause),
   });
 
   async function write(changes) {

@@ -1,29 +1,60 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deleteArtwork, loadArtworkRecord, saveArtwork, StaleArtworkError } from '../../services/artworks';
+import { createChangeQueue, sessionsWithQueuedChanges } from '../../sync/changeQueue';
 import { createSoloDrawing } from '../../sync/drawing';
+import { resumeSoloContent } from '../../sync/recovery';
+import { SOLO_AUTHOR } from '../../sync/strokeLog';
 import { newId } from '../../utils/newId';
 import { defaultTitle } from './artworkCopies';
 import { createAutosave } from './autosave';
 import { loadForEditing } from './loadForEditing';
 
-// `onSaved` gets the artwork's id, which is new after the first save.
-export async function openSoloCanvas({ artworkId, sketchId: chosenSketchId, onSaved }) {
-  const stored = artworkId ? await loadForEditing(artworkId) : null;
+// Changes wait in a queue until a save holds them, so a crash or a reload between autosaves loses nothing.
+const SOLO_QUEUES = { storage: AsyncStorage, userId: SOLO_AUTHOR };
+
+async function loadDrawing(artworkId) {
+  if (!artworkId) return { queued: [], stored: null };
+  // The queue first: a change leaves it only after it is in the artwork.
+  const queued = await createChangeQueue({ ...SOLO_QUEUES, session: { id: artworkId } }).load();
+  return { queued, stored: await loadForEditing(artworkId) };
+}
+
+// `onKept` gets the id under which the drawing can be found again.
+export async function openSoloCanvas({ artworkId, sketchId: chosenSketchId, onKept }) {
+  const { stored, queued } = await loadDrawing(artworkId);
   const sketchId = stored ? stored.sketchId : chosenSketchId;
   const title = stored?.title ?? defaultTitle(sketchId);
-  const drawing = createSoloDrawing({ newId, content: stored?.content });
-  let id = stored?.id ?? newId();
-  let isClosed = false;
+  let id = stored || queued.length > 0 ? artworkId : newId();
+  const queue = createChangeQueue({ ...SOLO_QUEUES, session: { id, sketchId } });
+  let unsaved = queued;
+
+  const drawing = createSoloDrawing({
+    newId,
+    content: resumeSoloContent({ saved: stored?.content, queued }),
+    onChange(change) {
+      unsaved.push(change);
+      queue.add(change).catch(autosave.reportQueueProblem);
+      onKept?.(id);
+    },
+  });
+
+  function dequeue(changes) {
+    const gone = new Set(changes);
+    unsaved = unsaved.filter((change) => !gone.has(change));
+    return changes.length > 0 ? queue.remove(changes) : undefined;
+  }
 
   async function write(changes) {
-    try {
-      await saveArtwork({ id, title, kind: 'solo', sketchId, ...changes });
-    } catch (error) {
+    const covered = unsaved.filter(({ order }) => order <= changes.content.lastSeq);
+    const save = () => saveArtwork({ id, title, kind: 'solo', sketchId, ...changes });
+    await save().catch(async (error) => {
       if (!(error instanceof StaleArtworkError)) throw error;
       // Another window has changed this artwork, so ours carries on as a second one.
       id = newId();
-      await saveArtwork({ id, title, kind: 'solo', sketchId, ...changes });
-    }
-    if (!isClosed) onSaved(id);
+      await save();
+      onKept?.(id);
+    });
+    await dequeue(covered);
   }
 
   const autosave = createAutosave({
@@ -39,11 +70,19 @@ export async function openSoloCanvas({ artworkId, sketchId: chosenSketchId, onSa
     autosave,
     sketchId,
     async close() {
-      isClosed = true;
       const endedBlank = !stored && drawing.store.getState().strokes.length === 0;
-      if (!endedBlank) return autosave.finish();
-      autosave.stop();
-      await deleteArtwork(id);
+      if (endedBlank) {
+        autosave.stop();
+        await deleteArtwork(id);
+      }
+      if (endedBlank || (await autosave.finish())) await dequeue(unsaved);
     },
   };
+}
+
+export async function recoverSoloDrawings() {
+  const interrupted = await sessionsWithQueuedChanges(SOLO_QUEUES);
+  await Promise.all(
+    interrupted.map(async ({ id, sketchId }) => (await openSoloCanvas({ artworkId: id, sketchId })).close()),
+  );
 }

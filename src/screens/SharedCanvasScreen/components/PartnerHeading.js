@@ -3,11 +3,11 @@ import { useStore } from 'zustand';
 import { PresenceDot } from '../../../components/PresenceDot';
 import { colors, spacing, type } from '../../../constants/theme';
 
-function statusText({ status, isPartnerOnline, isPartnerDrawing }) {
+function statusText({ status, isPartnerOnline, isPartnerDrawing, newerSession }) {
   if (status === 'connecting') return 'Connecting…';
   if (status === 'gone') return 'No longer shared';
   if (status !== 'online') return 'You are offline';
-  if (!isPartnerOnline) return 'Partner is offline';
+  if (!isPartnerOnline) return newerSession ? 'Earlier canvas' : 'Partner is offline';
   return isPartnerDrawing ? 'Drawing now' : 'Online';
 }
 
