@@ -3,6 +3,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const ROOT = path.resolve(__dirname, '../..');
+const PARENT = process.ppid;
 
 /** The full path of the first of these programs that is on the PATH. */
 function findProgram(...names) {
@@ -26,6 +27,8 @@ function supervise(programs) {
   );
   const stopAll = () => children.forEach((child) => child.kill());
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stopAll);
+  // A signal sent to npm alone ends the shell that it started us with, and never arrives here.
+  setInterval(() => process.ppid !== PARENT && stopAll(), 500).unref();
   for (const child of children) {
     child.on('exit', (code, signal) => {
       if (process.exitCode === undefined) process.exitCode = signal ? 1 : code;
