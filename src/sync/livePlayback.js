@@ -39,7 +39,9 @@ export function createLivePlayback({ authorId, onChange }) {
 
   return {
     receive(batch) {
+      if (batch.points.length === 0) return;
       const entry = playing.get(batch.id) ?? begin(batch);
+      if (batch.region) entry.stroke.region = batch.region;
       for (const point of batch.points) {
         const fits = entry.received.length < LIMITS.pointsPerStroke;
         if (fits && !isSamePoint(point, entry.received.at(-1))) entry.received.push(point);

@@ -7,21 +7,31 @@ const RESTING_REPEAT_MS = 2000;
 export function createLiveRelay(send) {
   const relayed = new Map();
 
-  function sendPoints({ id, tool, color, size, region }, points, isFirst) {
-    send({ type: EVENTS.batch, id, tool, color, size, points, ...(isFirst && region && { region }) });
+  function sendPoints(entry, points) {
+    const { id, tool, color, size, region } = entry.stroke;
+    send({
+      type: EVENTS.batch,
+      id,
+      tool,
+      color,
+      size,
+      points,
+      ...(entry.owesRegion && region && { region }),
+    });
+    entry.owesRegion = false;
   }
 
   function flush(entry) {
     const { stroke } = entry;
     if (entry.sent === stroke.points.length) {
       entry.restingMs += LIMITS.batchIntervalMs;
-      if (entry.restingMs % RESTING_REPEAT_MS === 0) sendPoints(stroke, stroke.points.slice(-1), false);
+      if (entry.restingMs % RESTING_REPEAT_MS === 0) sendPoints(entry, stroke.points.slice(-1));
       return;
     }
     entry.restingMs = 0;
     while (entry.sent < stroke.points.length) {
       const points = stroke.points.slice(entry.sent, entry.sent + LIMITS.pointsPerBatch);
-      sendPoints(stroke, points, entry.sent === 0);
+      sendPoints(entry, points);
       entry.sent += points.length;
     }
   }
@@ -35,10 +45,14 @@ export function createLiveRelay(send) {
     grow(stroke) {
       // A fill is committed the moment it exists.
       if (relayed.has(stroke.id) || stroke.tool === 'fill') return;
-      const entry = { stroke, sent: 0, restingMs: 0 };
+      const entry = { stroke, sent: 0, restingMs: 0, owesRegion: true };
       entry.timer = setInterval(() => flush(entry), LIMITS.batchIntervalMs);
       relayed.set(stroke.id, entry);
       flush(entry);
+    },
+    // A region is large, so it goes once, and again only for someone who missed the line's start.
+    repeatRegions() {
+      for (const entry of relayed.values()) entry.owesRegion = true;
     },
     finish: (stroke) => forget(stroke.id),
     cancel(stroke) {

@@ -22,6 +22,15 @@ export function resumeSoloContent({ saved = emptyContent(SOLO_AUTHOR), queued })
   return withUnsentApplied({ ...saved, unsent: queued.filter(isNew).sort(byOrder) });
 }
 
+// Two windows' copies of one session as one picture: the further on, with what only the other shows on top.
+export function combineContents(own, other) {
+  const [ahead, behind] = other.lastSeq > own.lastSeq ? [other, own] : [own, other];
+  const base = withUnsentApplied(ahead);
+  const known = new Set(base.strokes.map(({ id }) => id));
+  const extra = pictureOf(behind).filter(({ id }) => !known.has(id));
+  return withUnsentApplied({ ...base, unsent: extra.map((stroke) => ({ type: EVENTS.commit, stroke })) });
+}
+
 // The changes that bring a server restored from a backup up to what this author had done.
 // Their old seqs serve as their order, which puts them before everything still unsent.
 export function changesLostBy(server, device) {

@@ -2,12 +2,15 @@ import { changesLostBy, lostPartnerStrokes } from './recovery';
 import { createStrokeLog, isCommit, strokeIdOf, withUnsentApplied } from './strokeLog';
 
 // This device's copy of a session: the stroke log, with the queue on disk kept in step with it.
-// `keepCopy(content)` stores a solo copy of a picture that the session cannot hold.
-export function createReplica({ content, queue, keepCopy, onStorageError }) {
+// `keepCopy(content, id)` stores a solo copy of a picture that the session cannot hold.
+export function createReplica({ content, queue, newId, keepCopy, onStorageError }) {
   let log = createStrokeLog(content);
   let lastOrder = content.unsent.at(-1)?.order ?? 0;
   const refused = [];
+  const refusedCopyId = newId();
   let refusedKept = 0;
+  // Pictures from before a restored backup that still wait for their copies.
+  const outlived = [];
   let keeping = Promise.resolve();
 
   const store = (change) => queue.add(change).catch(onStorageError);
@@ -30,14 +33,27 @@ export function createReplica({ content, queue, keepCopy, onStorageError }) {
   async function keepRefused() {
     const count = refused.length;
     if (count === refusedKept) return;
-    await keepCopy(withUnsentApplied({ ...log.snapshot(), unsent: [...refused] }));
+    await keepCopy(withUnsentApplied({ ...log.snapshot(), unsent: [...refused] }), refusedCopyId);
     await queue.remove(refused.slice(refusedKept, count));
     refusedKept = count;
   }
 
+  async function keepOutlived() {
+    while (outlived.length > 0) {
+      await keepCopy(outlived[0], newId());
+      outlived.shift();
+    }
+  }
+
+  // A copy that cannot be stored now is tried again with the next one, and on closing.
+  function keepCopies() {
+    keeping = keeping.then(keepRefused).then(keepOutlived).catch(onStorageError);
+    return keeping;
+  }
+
   return {
     log: () => log,
-    settled: () => keeping.then(queue.settled),
+    settled: () => keepCopies().then(queue.settled),
 
     submit(change) {
       lastOrder = Math.max(lastOrder + 1, Date.now());
@@ -62,7 +78,7 @@ export function createReplica({ content, queue, keepCopy, onStorageError }) {
     refuse(change) {
       if (!isCommit(change)) return drop((unsent) => unsent === change);
       refused.push(...log.takeUnsent((unsent) => strokeIdOf(unsent) === change.stroke.id));
-      keeping = keeping.then(keepRefused).catch(onStorageError);
+      keepCopies();
     },
 
     // Takes over the history of a server that was restored from a backup.
@@ -74,7 +90,8 @@ export function createReplica({ content, queue, keepCopy, onStorageError }) {
       const alreadyThere = confirmedCommits();
       drop((change) => alreadyThere.includes(change));
       if (lostPartnerStrokes(server, device)) {
-        keeping = keeping.then(() => keepCopy(withUnsentApplied(device))).catch(onStorageError);
+        outlived.push(withUnsentApplied(device));
+        keepCopies();
       }
     },
   };

@@ -30,7 +30,7 @@ function withoutServerState({ stroke: { undone: _undone, sessionId: _sessionId, 
 // signedOut or gone), the partner's state, and `newerSession` once the pair has moved on.
 export function createSharedDrawing({ content, queue, openSocket, newId, keepCopy, onStorageError }) {
   const { authorId } = content;
-  const replica = createReplica({ content, queue, keepCopy, onStorageError });
+  const replica = createReplica({ content, queue, newId, keepCopy, onStorageError });
   const live = createSignal();
   const chat = createSignal();
   const unacknowledged = new Set();
@@ -100,6 +100,7 @@ export function createSharedDrawing({ content, queue, openSocket, newId, keepCop
     if (restored) replica.rebase(restored.snapshot());
     restored = null;
     publish({ status: 'online', timesRebased });
+    relay.repeatRegions();
     sendUnsent();
   }
 
@@ -121,7 +122,8 @@ export function createSharedDrawing({ content, queue, openSocket, newId, keepCop
     [EVENTS.presence]({ userId, online }) {
       if (userId === authorId) return;
       store.setState({ isPartnerOnline: online });
-      if (!online) playback.clear();
+      if (online) relay.repeatRegions();
+      else playback.clear();
     },
   };
 

@@ -12,8 +12,9 @@ import { reportError } from '../../services/crashReports';
 import { savedSeq } from '../../services/sessionMarks';
 import { openSessionSocket } from '../../services/sessionSocket';
 import { createChangeQueue } from '../../sync/changeQueue';
-import { resumeContent } from '../../sync/recovery';
+import { combineContents, resumeContent } from '../../sync/recovery';
 import { createSharedDrawing } from '../../sync/sharedDrawing';
+import { pictureOf } from '../../sync/strokeLog';
 import { newId } from '../../utils/newId';
 import { expireSignIn, useAccount } from '../accountStore';
 import { defaultTitle, saveSoloCopy } from './artworkCopies';
@@ -39,7 +40,6 @@ export async function openSharedCanvas({ token, user }, session) {
   ]);
   const title = stored?.title ?? defaultTitle(sketchId);
   const ending = createStore(() => ({ soloCopyId: undefined }));
-  const copyId = newId();
   let belongsInGallery = Boolean(stored) || seqOnceSaved === null;
   let rebasesSaved = 0;
   let retiring = null;
@@ -49,7 +49,7 @@ export async function openSharedCanvas({ token, user }, session) {
     queue,
     newId,
     openSocket: (handlers) => openSessionSocket({ sessionId: id, token, ...handlers }),
-    keepCopy: (content) => saveSoloCopy({ id: copyId, title, sketchId, content }),
+    keepCopy: (content, copyId) => saveSoloCopy({ id: copyId, title, sketchId, content }),
     onStorageError: (cause) => autosave.reportQueueProblem(cause),
   });
 
@@ -77,9 +77,12 @@ export async function openSharedCanvas({ token, user }, session) {
 
   // Nothing is removed until the solo copy is on disk.
   async function continueAsSolo() {
-    const { content, strokes } = drawing.store.getState();
-    const copy = strokes.length > 0 ? await saveSoloCopy({ title, sketchId, content }) : null;
-    await queue.remove(content.unsent);
+    // Another window may have saved strokes that this one never saw, and the server no longer has.
+    const saved = (await loadUnlessDamaged(id))?.content;
+    const own = drawing.store.getState().content;
+    const content = saved ? combineContents(own, saved) : own;
+    const copy = pictureOf(content).length > 0 ? await saveSoloCopy({ title, sketchId, content }) : null;
+    await queue.remove([...own.unsent, ...(saved?.unsent ?? [])]);
     // The session of another account on this device is not gone, only closed to this one.
     if (!stored || stored.content.authorId === user.id) await deleteArtwork(id);
     ending.setState({ soloCopyId: copy?.id ?? null });

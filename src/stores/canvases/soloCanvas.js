@@ -25,7 +25,8 @@ export async function openSoloCanvas({ artworkId, sketchId: chosenSketchId, onKe
   const sketchId = stored ? stored.sketchId : chosenSketchId;
   const title = stored?.title ?? defaultTitle(sketchId);
   let id = stored || queued.length > 0 ? artworkId : newId();
-  const queue = createChangeQueue({ ...SOLO_QUEUES, session: { id, sketchId } });
+  const openQueue = () => createChangeQueue({ ...SOLO_QUEUES, session: { id, sketchId } });
+  let queue = openQueue();
   let unsaved = queued;
 
   const drawing = createSoloDrawing({
@@ -44,13 +45,23 @@ export async function openSoloCanvas({ artworkId, sketchId: chosenSketchId, onKe
     return changes.length > 0 ? queue.remove(changes) : undefined;
   }
 
+  // Another window has changed this artwork, so ours carries on as a second one, and its queue with it.
+  function branchOff() {
+    const [oldQueue, moving] = [queue, [...unsaved]];
+    id = newId();
+    queue = openQueue();
+    Promise.all(moving.map(queue.add))
+      .then(() => oldQueue.remove(moving))
+      .catch(autosave.reportQueueProblem);
+  }
+
   async function write(changes) {
+    const triedId = id;
     const covered = unsaved.filter(({ order }) => order <= changes.content.lastSeq);
     const save = () => saveArtwork({ id, title, kind: 'solo', sketchId, ...changes });
     await save().catch(async (error) => {
       if (!(error instanceof StaleArtworkError)) throw error;
-      // Another window has changed this artwork, so ours carries on as a second one.
-      id = newId();
+      if (id === triedId) branchOff();
       await save();
       onKept?.(id);
     });

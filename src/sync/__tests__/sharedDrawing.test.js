@@ -5,6 +5,7 @@ import { pictureOf } from '../strokeLog';
 import { createDevice, PEN } from './simulatedDevice';
 
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
+const copiesOn = (device) => [...device.copies.values()].map((copy) => pictureOf(copy).map(({ id }) => id));
 const times = (count, act) => Array.from({ length: count }, () => act());
 
 beforeEach(() => jest.useFakeTimers());
@@ -64,6 +65,29 @@ describe('drawing live', () => {
     expect(ben.drawing.liveStrokes()[0].points).toEqual([[5, 5, 0]]);
     ann.goSilent();
     await pass(7000);
+    expect(ben.drawing.liveStrokes()).toEqual([]);
+  });
+
+  test.each(['ann', 'ben'])(
+    'a line stays inside its area when %s connects in the middle of it',
+    async (late) => {
+      const people = await pairUp();
+      const { ann, ben } = people;
+      const region = [[0, 0, 400, 0, 0, 400]];
+      people[late].cut();
+      await pass(100);
+      const pen = ann.drawing.startStroke({ ...PEN, region });
+      pen.addPoint(5, 5, 0);
+      await comeBack(people[late]);
+      expect(ben.drawing.liveStrokes()).toMatchObject([{ region }]);
+    },
+  );
+
+  test('a batch with no points, which the protocol allows, shows nothing', async () => {
+    const { server, sessionId, ben } = await pairUp();
+    const other = server.connect({ sessionId, userId: 'ann', onFrame() {}, onClose() {} });
+    other.send(JSON.stringify({ type: EVENTS.batch, ...PEN, id: randomUUID(), points: [] }));
+    await pass(100);
     expect(ben.drawing.liveStrokes()).toEqual([]);
   });
 
@@ -168,8 +192,31 @@ describe('no stroke is lost', () => {
     await pass(100);
     expect(ann.state().refusal).toBe('session_full');
     expect([ann.ids(), ben.ids()]).toEqual([drawn.slice(0, 3), drawn.slice(0, 3)]);
-    expect(pictureOf(ann.copies.at(-1)).map(({ id }) => id)).toEqual(drawn);
+    expect(copiesOn(ann)).toEqual([drawn]);
     expect(ann.disk.entries.size).toBe(0);
+  });
+
+  test('a stroke refused while storage was full is kept once there is room', async () => {
+    const { ann } = await pairUp({ strokeLimit: 1 });
+    ann.disk.isFull = true;
+    const drawn = times(2, ann.draw);
+    await pass(100);
+    ann.disk.isFull = false;
+    await ann.drawing.close();
+    expect(copiesOn(ann)).toEqual([drawn]);
+  });
+
+  test('one solo copy never replaces another', async () => {
+    const { server, ann, ben } = await pairUp({ strokeLimit: 1 });
+    const restore = server.backup();
+    const partners = ben.draw();
+    await pass(100);
+    const refused = ann.draw();
+    await pass(100);
+    ben.cut();
+    restore();
+    await comeBack(ann);
+    expect(copiesOn(ann)).toEqual([[partners, refused], [partners]]);
   });
 
   test('a server restored from a backup gets back what it lost, even once its seq has moved on', async () => {
@@ -190,7 +237,7 @@ describe('no stroke is lost', () => {
     expect([...ann.ids()].sort()).toEqual([...lost, ...later].sort());
     expect(ann.ids()).not.toContain(early);
     // Until Ben came back, this copy was all that Ann had of his stroke.
-    expect(pictureOf(ann.copies[0]).map(({ id }) => id)).toContain(lost[1]);
+    expect(copiesOn(ann)[0]).toContain(lost[1]);
   });
 });
 
@@ -244,6 +291,20 @@ describe('undo with a partner', () => {
     expect(tablet.drawing.redo().id).toBe(drawn[1]);
     await pass(50);
     expect(ann.state().nextRedo.id).toBe(drawn[2]);
+  });
+
+  test('an undo in an old save does not overrule the redo that followed it', async () => {
+    const { ann, ben } = await pairUp();
+    const id = ann.draw();
+    await pass(50);
+    ann.drawing.undo();
+    ann.autosave();
+    ann.drawing.redo();
+    await pass(50);
+    await ann.kill();
+    await ann.launch();
+    await pass(100);
+    expect([ann.ids(), ben.ids()]).toEqual([[id], [id]]);
   });
 
   test('steps sent again after lost acks do not bring a cleared redo stack back', async () => {

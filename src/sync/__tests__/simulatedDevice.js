@@ -91,7 +91,7 @@ export async function createDevice({ server, sessionId, userId, latency = () => 
     userId,
     disk,
     sent: [],
-    copies: [],
+    copies: new Map(),
     storageErrors: [],
     state: () => device.drawing.store.getState(),
     ids: () => idsOf(device.drawing),
@@ -107,7 +107,10 @@ export async function createDevice({ server, sessionId, userId, latency = () => 
         queue,
         openSocket,
         newId: randomUUID,
-        keepCopy: async (content) => device.copies.push(content),
+        async keepCopy(content, id) {
+          if (disk.isFull) throw new Error('No space left on device');
+          device.copies.set(id, content);
+        },
         onStorageError: (error) => device.storageErrors.push(error),
       });
     },
