@@ -61,4 +61,4 @@ function sampleStrokes(count, { seed = 1, authors = ['solo'] } = {}) {
   });
 }
 
-module.exports = { sampleStrokes, seededRandom };
+module.exports = { sampleStrokes };

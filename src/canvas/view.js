@@ -4,8 +4,8 @@ import { intersect, PAGE } from './boxes';
 // A view is `{zoom, x, y}`: the canvas point in the middle of the screen, which survives rotation.
 // A screen is `{width, height, pixelRatio}`, in points.
 
-export const MIN_ZOOM = 0.5;
-export const MAX_ZOOM = 8;
+const MIN_ZOOM = 0.5;
+const MAX_ZOOM = 8;
 export const DEFAULT_VIEW = { zoom: 1, x: CANVAS_SIZE / 2, y: CANVAS_SIZE / 2 };
 
 const PAGE_MARGIN = 4;

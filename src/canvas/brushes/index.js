@@ -41,7 +41,7 @@ export function* paintPieces(Skia, canvas, stroke, pieces, isOwnLayer) {
 }
 
 /** Paints, in steps, the pieces of a finished stroke whose box `isWanted`. */
-export function* paintStrokeInSteps(Skia, canvas, stroke, isWanted) {
+function* paintStrokeInSteps(Skia, canvas, stroke, isWanted) {
   const pieces = extentOf(stroke).pieces.filter(isWanted);
   if (pieces.length === 0) return;
   if (stroke.tool === 'fill') {

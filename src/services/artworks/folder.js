@@ -22,7 +22,7 @@ const saveNumbersIn = (names) =>
     .sort((a, b) => b - a);
 
 // `saves` are those not known to be damaged, newest first. `record` also comes from a damaged one.
-export async function openFolder(id, options) {
+async function openFolder(id, options) {
   const names = isArtworkId(id) ? await listFiles(id) : [];
   const numbers = saveNumbersIn(names);
   const readable = [];
