@@ -41,3 +41,11 @@ require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearInterval: (timer) => clearInterval(timer),
 });
+
+// Its source, as on a phone. The worklets of its CommonJS build capture all of react-native.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('../../node_modules/@gorhom/bottom-sheet/src'));
+
+// bottom-sheet passes Reanimated dependency lists for the web's sake, and the test renderer has no node handles.
+const BOTTOM_SHEET_NOISE = /Dependencies should only be used on the web|scrollable node handle id/;
+const { warn } = console;
+console.warn = (message, ...more) => BOTTOM_SHEET_NOISE.test(message) || warn(message, ...more);

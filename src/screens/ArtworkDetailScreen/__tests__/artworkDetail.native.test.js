@@ -17,8 +17,12 @@ const see = (text) => screen.findByText(text, {}, PATIENCE);
 const widthOf = ({ bytes }) => bytes.readUInt32BE(16);
 const setSystemVersion = (version) => jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
 
+const whenReadyAgain = () =>
+  screen.findByRole('button', { name: 'Export PNG 4×', disabled: false }, PATIENCE);
+
 async function sharedPicture() {
   await waitFor(() => expect(shareSheet.shared).toHaveLength(1), PATIENCE);
+  await whenReadyAgain();
   return shareSheet.shared[0];
 }
 
@@ -44,6 +48,7 @@ afterEach(() => {
 test('a 4× export asks only to add photos, and writes an 8192-pixel PNG to Photos', async () => {
   await press('Export PNG 4×');
   await see('Saved to Photos');
+  await whenReadyAgain();
   expect(photos.requests).toEqual([{ writeOnly: true }]);
   expect(photos.saved.map(widthOf)).toEqual([8192]);
   expect(decodeURIComponent(photos.saved[0].uri)).toMatch(/\/Caches\/.*\/Sun moon 4x\.png$/);
@@ -71,6 +76,7 @@ test('when memory runs out at 4×, it says so and offers 2×', async () => {
   await see('Not enough memory');
   await press('Export 2×');
   await waitFor(() => expect(photos.saved.map(widthOf)).toEqual([4096]), PATIENCE);
+  await whenReadyAgain();
 });
 
 test('on a full disk nothing half-written is shared, and sharing works once there is room', async () => {

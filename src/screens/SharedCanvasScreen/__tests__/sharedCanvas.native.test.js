@@ -36,12 +36,14 @@ test('a phone draws, sees its partner, chats and saves, through the real server'
   global.fetch = runInThisContext('fetch');
   global.WebSocket = require('ws').WebSocket;
   const { host, guest, sessionId } = await signUpPair(server);
-  const partner = await openSynced(server, sessionId, guest.token);
   await saveAccount(host);
   const App = require('../../../../App').default;
   await render(<App />);
   await press(/Draw together/);
   await press(/^Draw with/);
+  // Only now, because compiling the app can block the partner's socket until the server drops it.
+  await screen.findByText('Partner is offline', undefined, PATIENCE);
+  const partner = await act(() => openSynced(server, sessionId, guest.token));
   await screen.findByText('Online', undefined, PATIENCE);
   await layOut();
 
