@@ -62,13 +62,15 @@ export function createFrameLoop(Skia, { drawing, renderer, camera, host, isTouch
     const liveStrokes = drawing.liveStrokes();
     renderer.setLiveStrokes(liveStrokes);
     const isMoving = liveStrokes.length > 0 || isTouched() || camera.isMoving();
-    const hasMoreWork = work(isMoving ? SLICE_MS.moving : SLICE_MS.still);
+    // New ink is shown before any other painting, which can wait a frame.
+    const isInkWaiting = renderer.hasNewInk();
+    const hasMoreWork = isInkWaiting || work(isMoving ? SLICE_MS.moving : SLICE_MS.still);
 
     const livePoints = liveStrokes.reduce((sum, { points }) => sum + points.length, 0);
     const latest = [camera.view, livePoints, ...renderer.shown()];
     // Sending a whole replayed page to the GPU is a frame's work by itself.
     if (isReplaying && renderer.isCurrent()) requestFrame();
-    else if (latest.some((part, index) => part !== shown[index])) {
+    else if (isInkWaiting || latest.some((part, index) => part !== shown[index])) {
       shown = latest;
       show(liveStrokes);
     }

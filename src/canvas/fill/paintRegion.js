@@ -42,8 +42,8 @@ function paintBleed(Skia, canvas, region, path, paint) {
   levelSides.dispose();
 }
 
-/** Paints a fill on the transparent paint layer. */
-export function paintFill(Skia, canvas, { region, color }) {
+/** Paints a fill on the transparent paint layer. Over anything opaque its bleed would not show, and can be left out. */
+export function paintFill(Skia, canvas, { region, color }, { withBleed = true } = {}) {
   const path = halfPixelPath(Skia, region);
   const paint = Skia.Paint();
   paint.setColor(Skia.Color(color));
@@ -52,7 +52,7 @@ export function paintFill(Skia, canvas, { region, color }) {
   canvas.save();
   canvas.scale(0.5, 0.5);
   canvas.drawPath(path, paint);
-  if (bleeds(region)) paintBleed(Skia, canvas, region, path, paint);
+  if (withBleed && bleeds(region)) paintBleed(Skia, canvas, region, path, paint);
   canvas.restore();
   paint.dispose();
   path.dispose();

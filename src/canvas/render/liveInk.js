@@ -3,7 +3,7 @@ import { encloses, unite } from '../boxes';
 import { beginLayer, paintPieces } from '../brushes';
 import { BRUSHES } from '../brushes/brushes';
 import { piecesFrom } from '../brushes/pieces';
-import { clipToRegion } from '../fill';
+import { clipToRegion, paintFill } from '../fill';
 import { createChore, finish } from '../steps';
 import { createTiles } from './tiles';
 
@@ -11,6 +11,11 @@ const MOST_BAKED_AT_ONCE = 8;
 
 // Over white paper and under the sketch, white paint looks exactly like erasing.
 const asShown = (stroke) => (stroke.tool === 'eraser' ? { ...stroke, tool: 'pen', color: PAPER } : stroke);
+
+/** Shows a fill at once, while the tiles under it are still being repainted and sent to the GPU. */
+export const createFillInk = (Skia, fill) => ({
+  draw: (canvas) => paintFill(Skia, canvas, fill, { withBleed: false }),
+});
 
 /**
  * Shows a stroke in progress. Its finished pieces are baked into tiles of the view's grid, so that a

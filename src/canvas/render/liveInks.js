@@ -1,4 +1,4 @@
-import { createLiveInk } from './liveInk';
+import { createFillInk, createLiveInk } from './liveInk';
 
 const withId = (strokes, id) => strokes.findLast((stroke) => stroke.id === id);
 
@@ -7,38 +7,51 @@ export function createLiveInks(Skia) {
   const inks = new Map();
   let liveIds = new Set();
   let grid = null;
+  let hasNew = false;
+
+  function add(stroke) {
+    const isFill = stroke.tool === 'fill';
+    // Only a commit is sure to bring a fill's region.
+    if (isFill && !stroke.region) return;
+    inks.set(stroke.id, isFill ? createFillInk(Skia, stroke) : createLiveInk(Skia, stroke, grid));
+    hasNew = true;
+  }
 
   function remove(id) {
-    inks.get(id).dispose();
+    inks.get(id).dispose?.();
     inks.delete(id);
   }
 
   return {
     follow(liveStrokes) {
-      const lines = liveStrokes.filter(({ tool }) => tool !== 'fill');
-      liveIds = new Set(lines.map(({ id }) => id));
-      for (const stroke of lines) {
-        if (inks.has(stroke.id)) inks.get(stroke.id).follow(stroke);
-        else inks.set(stroke.id, createLiveInk(Skia, stroke, grid));
+      liveIds = new Set(liveStrokes.map(({ id }) => id));
+      for (const stroke of liveStrokes) {
+        if (inks.has(stroke.id)) inks.get(stroke.id).follow?.(stroke);
+        else add(stroke);
       }
     },
+
+    hasNew: () => hasNew,
 
     /** Lets go of ended strokes that `painted` now shows, or that are not among `strokes` at all. */
     handOver(strokes, painted) {
       for (const [id, ink] of inks) {
         if (liveIds.has(id)) continue;
         const finished = withId(strokes, id);
-        if (finished && !withId(painted, id)) ink.follow(finished);
+        if (finished && !withId(painted, id)) ink.follow?.(finished);
         else remove(id);
       }
     },
 
     lookAt(newGrid) {
       grid = newGrid;
-      inks.forEach((ink) => ink.lookAt(grid));
+      inks.forEach((ink) => ink.lookAt?.(grid));
     },
-    chore: { step: () => [...inks.values()].some((ink) => ink.chore.step()) },
-    draw: (canvas, visible) => inks.forEach((ink) => ink.draw(canvas, visible)),
+    chore: { step: () => [...inks.values()].some((ink) => ink.chore?.step()) },
+    draw(canvas, visible) {
+      hasNew = false;
+      inks.forEach((ink) => ink.draw(canvas, visible));
+    },
     dispose: () => [...inks.keys()].forEach(remove),
   };
 }

@@ -52,6 +52,8 @@ export function createRenderer(Skia, { sketch }) {
 
   return {
     isCurrent,
+    /** Whether a stroke has begun since the last `draw`. */
+    hasNewInk: inks.hasNew,
     setStrokes(latest) {
       strokes = latest;
     },

@@ -3,7 +3,8 @@ import { Image } from 'expo-image';
 import { hexOf } from '../../utils/hexColor';
 import { smallPicture } from '../../utils/smallPicture';
 
-const SIDE = 256;
+// A smooth sweep loses nothing by being scaled up.
+const SIDE = 96;
 const HUES = [0, 60, 120, 180, 240, 300, 0];
 
 let uri;
