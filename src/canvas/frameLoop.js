@@ -5,7 +5,7 @@ import { PaintStyle } from './skiaEnums';
 import { scaleOf, toScreen, visibleBox } from './view';
 
 // Painting time per frame: little while someone watches a line or the view move, more otherwise.
-const SLICE_MS = { moving: 6, still: 30 };
+const SLICE_MS = { moving: 6, still: 20 };
 const NOTICEABLE_MS = 300;
 
 function drawScreen(Skia, canvas, renderer, { view, screen }) {
@@ -33,6 +33,8 @@ export function createFrameLoop(Skia, { drawing, renderer, camera, host, isTouch
   let shown = [];
   let behindSince = null;
   let isReplaying = null;
+  // The first frame also sets the GPU up.
+  let hasJustShown = true;
 
   function requestFrame() {
     request ??= requestAnimationFrame(runFrame);
@@ -64,7 +66,9 @@ export function createFrameLoop(Skia, { drawing, renderer, camera, host, isTouch
     const isMoving = liveStrokes.length > 0 || isTouched() || camera.isMoving();
     // New ink is shown before any other painting, which can wait a frame.
     const isInkWaiting = renderer.hasNewInk();
-    const hasMoreWork = isInkWaiting || work(isMoving ? SLICE_MS.moving : SLICE_MS.still);
+    // A picture goes to the GPU in the frame after it is shown, and that is work too.
+    const hasMoreWork = isInkWaiting || work(isMoving || hasJustShown ? SLICE_MS.moving : SLICE_MS.still);
+    hasJustShown = false;
 
     const livePoints = liveStrokes.reduce((sum, { points }) => sum + points.length, 0);
     const latest = [camera.view, livePoints, ...renderer.shown()];
@@ -72,6 +76,7 @@ export function createFrameLoop(Skia, { drawing, renderer, camera, host, isTouch
     if (isReplaying && renderer.isCurrent()) requestFrame();
     else if (isInkWaiting || latest.some((part, index) => part !== shown[index])) {
       shown = latest;
+      hasJustShown = true;
       show(liveStrokes);
     }
 
