@@ -1,6 +1,7 @@
 const { WebSocketServer } = require('ws');
 const { bearerToken } = require('../middleware/signedIn');
 const { CLOSINGS } = require('./closings');
+const { createSendRounds } = require('./sendRounds');
 const { createSocketTransport } = require('./socketTransport');
 
 const SOCKET_PATH = /^\/sessions\/([^/?]+)\/socket(?:\?|$)/;
@@ -25,6 +26,7 @@ function openGateway({ httpServer, hub, signIns, sessions, limits, logger }) {
   });
   // Each open transport, with a promise of its end.
   const transports = new Map();
+  const holdForRound = createSendRounds(() => transports.size);
   let isClosing = false;
 
   async function authorize(request, sessionId) {
@@ -40,7 +42,7 @@ function openGateway({ httpServer, hub, signIns, sessions, limits, logger }) {
   }
 
   function attach(ws, socket, access) {
-    const transport = createSocketTransport(ws, socket, limits);
+    const transport = createSocketTransport(ws, socket, holdForRound, limits);
     const { receive, disconnect } = hub.connect(access, transport);
     ws.on('message', (data, isBinary) =>
       isBinary ? transport.close(CLOSINGS.notText) : receive(data.toString()),

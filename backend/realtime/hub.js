@@ -7,8 +7,8 @@ const RECHECK_TOPIC = 'recheck';
 const ROOMS_PER_AUDIT_STEP = 100;
 
 // A busy server lets a commit wait a little, to share a disk write. A quiet one writes at once.
-const ROOMS_PER_GATHER_MS = 4;
-const LONGEST_GATHER_MS = 25;
+const ROOMS_PER_GATHER_MS = 2;
+const LONGEST_GATHER_MS = 40;
 
 // Every session that has a socket on this server. The database is the truth: the bus only makes news travel
 // fast, and an audit finds whatever it dropped.

@@ -3,21 +3,12 @@ const { EVENTS, checkChatText } = require('@shared-drawing/protocol');
 const { FRAME_SCHEMAS } = require('@shared-drawing/protocol/schemas');
 const { SERVER_LIMITS } = require('../config/limits');
 const { nestsDeeperThan } = require('../utils/nesting');
+const { isPlainBatch } = require('./plainBatch');
 
 const ajv = new Ajv({ strictRequired: false });
 const validators = new Map(
   Object.entries(FRAME_SCHEMAS).map(([type, schema]) => [type, ajv.compile(schema)]),
 );
-
-// The usual batch has a type, the five fields that its schema requires, and no room for padding.
-const PLAIN_BATCH_FIELDS = 6;
-const PLAIN_BATCH_LENGTH = 4096;
-
-const isPlainBatch = (frame, text) =>
-  frame.type === EVENTS.batch &&
-  text.length <= PLAIN_BATCH_LENGTH &&
-  text.endsWith('}') &&
-  Object.keys(frame).length === PLAIN_BATCH_FIELDS;
 
 const invalid = (problem) => ({ kind: 'invalid', problem });
 
@@ -61,24 +52,24 @@ const READERS = {
   },
 };
 
-function toRequest(frame, text) {
+function toRequest(frame) {
   const validate = validators.get(frame?.type);
   if (!validate) return invalid('The server does not know that type of frame.');
   if (!validate(frame)) return invalid(`${ajv.errorsText(validate.errors, { dataVar: 'frame' })}.`);
-  if (isPlainBatch(frame, text)) return { kind: 'live', json: text };
   if (nestsDeeperThan(frame, SERVER_LIMITS.nesting)) return invalid('The frame is nested too deeply.');
   return READERS[frame.type](frame);
 }
 
 // A client's frame as a checked request: { kind, ref, size } and what that kind needs.
 function readFrame(text) {
+  if (isPlainBatch(text)) return { kind: 'live', json: text, size: text.length };
   let frame;
   try {
     frame = JSON.parse(text);
   } catch {
     return { ...invalid('The frame is not JSON.'), size: text.length };
   }
-  const request = toRequest(frame, text);
+  const request = toRequest(frame);
   request.ref = isRef(frame?.ref) ? frame.ref : undefined;
   request.size = text.length;
   return request;

@@ -20,7 +20,8 @@ const eventFrame = ({ type, seq, strokeId, stroke }) =>
     ? `{"type":"${type}","seq":${seq},"stroke":${stroke}}`
     : JSON.stringify({ type, seq, id: strokeId, undone: type === EVENTS.undo });
 
-const liveFrame = (json, authorId) => `${json.slice(0, -1)},"authorId":${JSON.stringify(authorId)}}`;
+// The id is the server's own uuid, so it needs no escaping.
+const liveFrame = (json, authorId) => `${json.slice(0, -1)},"authorId":"${authorId}"}`;
 
 const ackFrame = (ref, fields) => JSON.stringify({ type: EVENTS.ack, ref, ok: true, ...fields });
 

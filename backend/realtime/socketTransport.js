@@ -6,7 +6,7 @@ const CONGESTED_BYTES = 256 * KIB;
 const SWAMPED_BYTES = 1024 * KIB;
 
 // A WebSocket as the session logic sees it. `socket` is the TCP connection beneath it.
-function createSocketTransport(ws, socket, { silenceMs, stallMs }) {
+function createSocketTransport(ws, socket, holdForRound, { silenceMs, stallMs }) {
   let heardAt = Date.now();
   let wasHeard = true;
   let congestedSince = null;
@@ -18,7 +18,9 @@ function createSocketTransport(ws, socket, { silenceMs, stallMs }) {
   const isCongested = () => socket.writableLength > CONGESTED_BYTES;
 
   function send(text) {
-    if (isOpen()) ws.send(text);
+    if (!isOpen()) return;
+    holdForRound(socket);
+    ws.send(text);
   }
 
   return {
