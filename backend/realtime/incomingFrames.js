@@ -3,7 +3,7 @@ const { EVENTS, checkChatText } = require('@shared-drawing/protocol');
 const { FRAME_SCHEMAS } = require('@shared-drawing/protocol/schemas');
 const { SERVER_LIMITS } = require('../config/limits');
 const { nestsDeeperThan } = require('../utils/nesting');
-const { isPlainBatch } = require('./plainBatch');
+const { readPlainFrame } = require('./plainFrames');
 
 const ajv = new Ajv({ strictRequired: false });
 const validators = new Map(
@@ -60,9 +60,7 @@ function toRequest(frame) {
   return READERS[frame.type](frame);
 }
 
-// A client's frame as a checked request: { kind, ref, size } and what that kind needs.
-function readFrame(text) {
-  if (isPlainBatch(text)) return { kind: 'live', json: text, size: text.length };
+function parseFrame(text) {
   let frame;
   try {
     frame = JSON.parse(text);
@@ -74,5 +72,8 @@ function readFrame(text) {
   request.size = text.length;
   return request;
 }
+
+// A client's frame as a checked request: { kind, ref, size } and what that kind needs.
+const readFrame = (text) => readPlainFrame(text) ?? parseFrame(text);
 
 module.exports = { readFrame };
