@@ -33,6 +33,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   icon: { flexShrink: 0 },
-  text: { ...type.label, flex: 1, fontWeight: '500', paddingVertical: spacing.sm },
+  text: { ...type.label, flex: 1, minWidth: 0, fontWeight: '500', paddingVertical: spacing.sm },
   action: { marginRight: -spacing.md },
 });

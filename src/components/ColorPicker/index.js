@@ -6,6 +6,7 @@ import { hexOf, readHex } from '../../utils/hexColor';
 import { Dialog } from '../Dialog';
 import { TextField } from '../TextField';
 import { HueWheel } from './HueWheel';
+import { withChange } from './wheelGeometry';
 
 const HEX_PROBLEM = 'Enter 3 or 6 hex digits, such as F80 or #FF8800.';
 
@@ -19,7 +20,7 @@ export function ColorPicker({ color, onPick, onClose }) {
   const picked = readHex(text);
 
   function turnWheel(change) {
-    setHsv((before) => ({ ...before, ...change }));
+    setHsv((before) => withChange(before, change));
     setTyped(null);
     setProblem(null);
   }

@@ -22,3 +22,9 @@ const shadeAt = ({ x, y }) => ({ s: percentAcrossSquare(x), v: 100 - percentAcro
 
 // A drag keeps to the part it began on, wherever the finger goes next.
 export const readerAt = ({ x, y }) => (Math.hypot(x - 0.5, y - 0.5) >= 0.5 - RING_WIDTH ? hueAt : shadeAt);
+
+// Black, white and grey look the same in every hue, so a turn of the ring from there picks the pure one.
+export function withChange(hsv, change) {
+  const showsNoHue = (hsv.s * hsv.v) / 100 < 10;
+  return { ...hsv, ...('h' in change && showsNoHue && { s: 100, v: 100 }), ...change };
+}

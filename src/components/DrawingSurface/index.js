@@ -40,5 +40,5 @@ export function DrawingSurface({ ref, partnerName, ...props }) {
 
 const styles = StyleSheet.create({
   desk: { flex: 1, overflow: 'hidden', backgroundColor: colors.desk },
-  spinner: { position: 'absolute', top: spacing.md, right: spacing.md, pointerEvents: 'none' },
+  spinner: { position: 'absolute', bottom: spacing.md, left: spacing.md, pointerEvents: 'none' },
 });

@@ -10,6 +10,7 @@ import { chooseSize, useColors, useTools } from '../../stores/toolStore';
 import { smallPicture } from '../../utils/smallPicture';
 
 const PREVIEW_PIXELS = 96;
+const KEY_STEPS = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 };
 
 // A dab of the real brush. Fill and the eraser have no look of their own, and show as a pen.
 function previewOf({ tool, color, size }) {
@@ -33,6 +34,12 @@ export function SizeSlider() {
   const color = useColors((state) => state.color);
   const preview = useMemo(() => previewOf({ tool, color, size }), [tool, color, size]);
 
+  // The slider's browser version has no keys of its own.
+  function stepByKey({ key }) {
+    const next = size + KEY_STEPS[key];
+    if (next >= LIMITS.minBrushSize && next <= LIMITS.maxBrushSize) chooseSize(next);
+  }
+
   return (
     <View style={styles.row}>
       <Image aria-hidden source={preview} cachePolicy="none" style={styles.preview} />
@@ -46,6 +53,8 @@ export function SizeSlider() {
             aria-valuemin={LIMITS.minBrushSize}
             aria-valuemax={LIMITS.maxBrushSize}
             aria-valuenow={size}
+            tabIndex={0}
+            onKeyDown={stepByKey}
             tapToSeek
             step={1}
             minimumValue={LIMITS.minBrushSize}

@@ -9,8 +9,14 @@ import { ToolButtons } from './ToolButtons';
 // Below the page, or `beside` it on a wide screen. `extra` is one more control for the middle row.
 export function Toolbar({ beside, hasSketch, extra }) {
   const stayInside = useTools((state) => state.stayInside);
-  const controls = (
-    <>
+  // One root for both layouts, so that turning the device keeps an open dialog.
+  return (
+    <ScrollView
+      scrollEnabled={beside}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.bar, beside && styles.side]}
+      contentContainerStyle={beside ? styles.sideContent : styles.below}
+    >
       <ToolButtons wrap={beside} />
       <View style={styles.options}>
         <SizeSlider />
@@ -26,15 +32,7 @@ export function Toolbar({ beside, hasSketch, extra }) {
         {extra}
       </View>
       <Swatches wrap={beside} />
-    </>
-  );
-
-  return beside ? (
-    <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
-      {controls}
     </ScrollView>
-  ) : (
-    <View style={styles.below}>{controls}</View>
   );
 }
 
@@ -46,7 +44,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     padding: spacing.sm,
   },
-  side: { flexGrow: 0, width: 5 * sizes.touch + 2 * spacing.md, backgroundColor: colors.card },
+  bar: { flexGrow: 0, flexShrink: 0 },
+  side: { width: 5 * sizes.touch + 2 * spacing.md, backgroundColor: colors.card },
   sideContent: { gap: spacing.md, padding: spacing.md },
   options: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   chip: { paddingHorizontal: spacing.md },

@@ -31,6 +31,7 @@ export function Workspace({ canvas, record, heading, extraAction, toolbarExtra, 
   async function save() {
     const isBlank = drawing.store.getState().strokes.length === 0;
     if (await autosave.save()) showToast(isBlank ? 'Draw something first' : 'Saved to Gallery');
+    else showToast(autosave.store.getState().problem);
   }
 
   return (

@@ -3,7 +3,7 @@ import { countCharacters, LIMITS } from '@shared-drawing/protocol';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../../components/Banner';
 import { IconButton } from '../../../components/IconButton';
@@ -13,8 +13,14 @@ import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { ChatMessages } from './ChatMessages';
 import { SheetTextInput } from './SheetTextInput';
 
-const SNAP_POINTS = ['58%'];
+// On a short screen the sheet takes all of it, or the field would not fit.
+const SHORT_SCREEN = 500;
+const SNAP_POINTS = { tall: ['58%'], short: ['100%'] };
 const COUNT_SHOWS_FROM = LIMITS.chatLength - 100;
+
+// The sheet's own background and handle tell screen readers that they are sliders.
+const Background = ({ style }) => <View style={[style, styles.sheet]} />;
+const Grip = () => <View style={styles.grip} />;
 
 function ChatNotice({ isOnline, history }) {
   if (!isOnline)
@@ -32,6 +38,7 @@ function emptyTextOf({ isLoading, isSuccess }) {
 export function ChatSheet({ chat, userId, partnerName, isOnline }) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   useAndroidBack(chat.close);
+  const { height } = useWindowDimensions();
   const length = countCharacters(chat.draft.trim());
 
   return (
@@ -39,7 +46,7 @@ export function ChatSheet({ chat, userId, partnerName, isOnline }) {
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      snapPoints={SNAP_POINTS}
+      snapPoints={height < SHORT_SCREEN ? SNAP_POINTS.short : SNAP_POINTS.tall}
       topInset={top}
       enableDynamicSizing={false}
       enablePanDownToClose
@@ -47,8 +54,8 @@ export function ChatSheet({ chat, userId, partnerName, isOnline }) {
       keyboardBlurBehavior="restore"
       android_keyboardInputMode="adjustPan"
       onClose={chat.close}
-      backgroundStyle={styles.sheet}
-      handleIndicatorStyle={styles.grip}
+      backgroundComponent={Background}
+      handleComponent={Grip}
       style={{ marginLeft: left, marginRight: right }}
     >
       <View style={styles.header}>
@@ -93,9 +100,16 @@ const styles = StyleSheet.create({
     ...shadows.raised,
     borderTopLeftRadius: radii.dialog,
     borderTopRightRadius: radii.dialog,
-    borderRadius: 0,
+    backgroundColor: colors.card,
   },
-  grip: { backgroundColor: colors.outline },
+  grip: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    marginTop: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
   title: { ...type.subheading, flex: 1 },
   composer: {

@@ -2,6 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
+import { useWindowDimensions } from 'react-native';
 import { Dialog } from '../../../components/Dialog';
 import { InlineError } from '../../../components/InlineError';
 import { Loading } from '../../../components/Loading';
@@ -9,8 +10,10 @@ import { styles } from '../styles';
 import { PartnerList } from './PartnerList';
 import { SketchPicture } from './SketchPicture';
 
-const companyStep = ({ sketch, onAlone, onWithPartner }) => ({
-  body: <SketchPicture sketch={sketch} style={styles.preview} />,
+const SHORTEST_WITH_PICTURE = 540;
+
+const companyStep = ({ sketch, onAlone, onWithPartner, hasRoomForPicture }) => ({
+  body: hasRoomForPicture && <SketchPicture sketch={sketch} style={styles.preview} />,
   actions: [
     { label: 'Alone', icon: User, onPress: onAlone },
     { label: 'With partner', icon: Users, kind: 'secondary', onPress: onWithPartner },
@@ -46,7 +49,8 @@ const STEPS = { company: companyStep, partner: partnerStep, starting: startingSt
 // One dialog for every step, since iOS cannot show a second while the first is leaving.
 export function StartDialog(start) {
   const { sketch, visible, step, problem, onClose } = start;
-  const { message, body, actions } = STEPS[step](start);
+  const hasRoomForPicture = useWindowDimensions().height >= SHORTEST_WITH_PICTURE;
+  const { message, body, actions } = STEPS[step]({ ...start, hasRoomForPicture });
   return (
     <Dialog
       visible={visible}
