@@ -11,4 +11,7 @@ export function DeskNotice(banner) {
   );
 }
 
-const styles = StyleSheet.create({ notice: { position: 'absolute', top: 0, left: 0, right: 0 } });
+const styles = StyleSheet.create({
+  // Not quite opaque: without a GPU, Chromium shifts a canvas that an opaque layer partly covers.
+  notice: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.98 },
+});
