@@ -68,6 +68,7 @@ async function startServer(config) {
 
     async stop() {
       await Promise.all([finishRequests(httpServer), gateway.close(), ...stopChores.map((stop) => stop())]);
+      await store.close?.();
       await Promise.all([
         db.destroy(),
         ...clients.map((client) => (client.isReady ? client.close() : client.destroy())),

@@ -1,6 +1,7 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const knex = require('knex');
+const { setPragmas } = require('./sqlite');
 
 const WAIT_FOR_CONNECTION_MS = 5000;
 const TRANSACTION_TRIES = 4;
@@ -18,10 +19,7 @@ function sqliteOptions(dataDir) {
       min: 1,
       max: 1,
       afterCreate(sqlite, done) {
-        sqlite.pragma('journal_mode = WAL');
-        // In WAL mode the default lets a power cut take acknowledged strokes.
-        sqlite.pragma('synchronous = FULL');
-        sqlite.pragma('foreign_keys = ON');
+        setPragmas(sqlite);
         done();
       },
     },

@@ -1,5 +1,3 @@
-const { decideChanges } = require('./changeRules');
-
 // Keeps one transaction short, and well under MySQL's packet size.
 const GROUP_CHANGES = 500;
 const GROUP_BYTES = 4 * 1024 * 1024;
@@ -26,7 +24,7 @@ function createChangeWriter({ store, strokeLimit, gatherMs }) {
     const group = takeGroup();
     const changes = group.flatMap((run) => run.changes);
     try {
-      const outcomes = await store.append(changes, (stored) => decideChanges(changes, stored, strokeLimit));
+      const outcomes = await store.append(changes, strokeLimit);
       for (const run of group) run.resolve(outcomes.splice(0, run.changes.length));
     } catch (error) {
       for (const run of group) run.reject(error);

@@ -1,102 +1,131 @@
 const { CLOSINGS } = require('./closings');
 const { createFeed } = require('./feed');
-const { createFloodGuard } = require('./floodGuard');
+const { FloodGuard } = require('./floodGuard');
 const { createInbox } = require('./inbox');
 const { readFrame } = require('./incomingFrames');
 const { ackFrame, eventFrame, liveFrame, refused } = require('./outgoingFrames');
 
 // One socket on a session. Its requests and the events that it is owed are worked off by a single loop, so
 // that nothing overtakes a write and each ack has its exact place among the events.
-function createConnection({ access, transport, room, store, writeChanges, limits, logger }) {
-  const { sessionId, userId } = access;
-  const feed = createFeed({ sessionId, store, transport });
-  const inbox = createInbox(transport);
-  const mayAsk = createFloodGuard(limits);
-  let working = null;
+class Connection {
+  #room;
+  #userId;
+  #floodGuard;
+  #working = null;
+  #feed;
+  #inbox;
+  #shared;
 
-  function answer({ ref }, fields) {
-    if (ref !== undefined) transport.send(ackFrame(ref, fields));
+  // `shared` is what all connections of a hub use: { store, writeChanges, waitToRead, limits, logger }.
+  constructor({ access, transport, room }, shared) {
+    this.access = access;
+    this.transport = transport;
+    this.#room = room;
+    this.#userId = access.userId;
+    this.#floodGuard = new FloodGuard(shared.limits);
+    this.#feed = createFeed(access.sessionId, transport, shared);
+    this.#inbox = createInbox(transport);
+    this.#shared = shared;
   }
 
-  async function storeChanges(run) {
-    const outcomes = await writeChanges(
-      run.map(({ type, strokeId, drawn }) => ({ type, strokeId, drawn, sessionId, authorId: userId })),
-    );
-    for (const { event } of outcomes) {
-      if (event) room.share({ kind: 'event', seq: event.seq, frame: eventFrame(event) }, connection);
-    }
-    for (const [index, { isGone, refusal, seq, event }] of outcomes.entries()) {
-      if (isGone) return transport.close(CLOSINGS.noSession);
-      if (!refusal) await feed.makeWayForAck(seq, Boolean(event));
-      answer(run[index], refusal ? refused(refusal) : { seq });
-    }
+  // Frames are taken from the start, and wait until `admission` resolves.
+  start(admission) {
+    this.#working = this.#work(admission);
   }
 
-  const handlers = {
-    invalid: (request) => answer(request, refused('invalid', request.problem)),
-    heartbeat: answer,
+  finished() {
+    return this.#working;
+  }
 
-    live(request) {
-      room.share({ kind: 'live', frame: liveFrame(request.json, userId) }, connection);
-      answer(request);
-    },
+  receive(text) {
+    if (!this.transport.isOpen()) return;
+    const request = readFrame(text);
+    if (!this.#floodGuard.allows(request)) return this.transport.close(CLOSINGS.flood);
+    // Nearly every frame is a batch that has nothing to wait for.
+    if (!this.#working && request.kind === 'live') return this.#relay(request);
+    this.#inbox.add(request);
+    this.#working ??= this.#work();
+  }
 
-    async sync(request) {
-      const head = (await store.readHeads([sessionId])).get(sessionId);
-      if (!head) return transport.close(CLOSINGS.noSession);
-      const lastSeq = await feed.sync(request.lastSeq, request.lastId, head.lastSeq);
-      answer(request, lastSeq === null ? refused('ahead') : { lastSeq });
-    },
+  learn(seq, frame) {
+    this.#feed.learn(seq, frame);
+    if (this.#feed.isBehind()) this.#working ??= this.#work();
+  }
 
-    async chat(request) {
-      const added = await store.addMessage(sessionId, userId, request.text);
-      if (!added) return transport.close(CLOSINGS.noSession);
-      room.share({ kind: 'chat', ...added }, connection);
-      answer(request, { message: added.message });
-    },
-  };
-
-  async function work(before) {
+  async #work(before) {
+    const [feed, inbox, transport] = [this.#feed, this.#inbox, this.transport];
     try {
       await before;
       while (transport.isOpen() && (feed.isBehind() || !inbox.isEmpty())) {
         if (feed.isBehind()) await feed.catchUp();
-        if (inbox.isEmpty() || !transport.isOpen()) continue;
-        const run = inbox.takeRun();
-        await (run[0].kind === 'change' ? storeChanges(run) : handlers[run[0].kind](run[0]));
+        if (!inbox.isEmpty() && transport.isOpen()) await this.#handle(inbox.takeRun());
       }
     } catch (err) {
       // Later frames must not overtake the failed one. The client reconnects and sends them all again.
-      if (transport.isOpen()) logger.error({ err, sessionId }, 'A socket was closed by a failure');
+      const { sessionId } = this.access;
+      if (transport.isOpen())
+        this.#shared.logger.error({ err, sessionId }, 'A socket was closed by a failure');
       transport.close(CLOSINGS.failure);
     }
-    working = null;
+    this.#working = null;
   }
 
-  const connection = {
-    access,
-    transport,
+  #handle(run) {
+    const [request] = run;
+    switch (request.kind) {
+      case 'change':
+        return this.#storeChanges(run);
+      case 'live':
+        return this.#relay(request);
+      case 'sync':
+        return this.#sync(request);
+      case 'chat':
+        return this.#chat(request);
+      case 'heartbeat':
+        return this.#answer(request);
+      default:
+        return this.#answer(request, refused('invalid', request.problem));
+    }
+  }
 
-    // Frames are taken from the start, and wait until `admission` resolves.
-    start: (admission) => (working = work(admission)),
-    finished: () => working,
+  #answer({ ref }, fields) {
+    if (ref !== undefined) this.transport.send(ackFrame(ref, fields));
+  }
 
-    receive(text) {
-      if (!transport.isOpen()) return;
-      const request = readFrame(text);
-      if (!mayAsk(request)) return transport.close(CLOSINGS.flood);
-      // Nearly every frame is a batch that has nothing to wait for.
-      if (!working && request.kind === 'live') return handlers.live(request);
-      inbox.add(request);
-      working ??= work();
-    },
+  #relay(request) {
+    this.#room.share({ kind: 'live', frame: liveFrame(request.json, this.#userId) }, this);
+    this.#answer(request);
+  }
 
-    learn(seq, frame) {
-      feed.learn(seq, frame);
-      if (feed.isBehind()) working ??= work();
-    },
-  };
-  return connection;
+  async #storeChanges(run) {
+    const { sessionId, userId: authorId } = this.access;
+    const outcomes = await this.#shared.writeChanges(
+      run.map(({ type, strokeId, drawn }) => ({ type, strokeId, drawn, sessionId, authorId })),
+    );
+    for (const { event } of outcomes) {
+      if (event) this.#room.share({ kind: 'event', seq: event.seq, frame: eventFrame(event) }, this);
+    }
+    for (const [index, { isGone, refusal, seq, event }] of outcomes.entries()) {
+      if (isGone) return this.transport.close(CLOSINGS.noSession);
+      if (!refusal) await this.#feed.makeWayForAck(seq, Boolean(event));
+      this.#answer(run[index], refusal ? refused(refusal) : { seq });
+    }
+  }
+
+  async #sync(request) {
+    const { sessionId } = this.access;
+    const head = (await this.#shared.store.readHeads([sessionId])).get(sessionId);
+    if (!head) return this.transport.close(CLOSINGS.noSession);
+    const lastSeq = await this.#feed.sync(request.lastSeq, request.lastId, head.lastSeq);
+    this.#answer(request, lastSeq === null ? refused('ahead') : { lastSeq });
+  }
+
+  async #chat(request) {
+    const added = await this.#shared.store.addMessage(this.access.sessionId, this.#userId, request.text);
+    if (!added) return this.transport.close(CLOSINGS.noSession);
+    this.#room.share({ kind: 'chat', ...added }, this);
+    this.#answer(request, { message: added.message });
+  }
 }
 
-module.exports = { createConnection };
+module.exports = { Connection };

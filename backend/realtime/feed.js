@@ -3,12 +3,10 @@ const { eventFrame } = require('./outgoingFrames');
 const PAGE_EVENTS = 50;
 const MOST_HELD = 64;
 
-const nextTurn = () => new Promise((resolve) => setImmediate(resolve));
-
 // One socket's place in its session's history. It sends events in rising seq with none skipped: from memory
 // when the next one is at hand, otherwise from the database. So a sync, a slow reader and a message lost
 // between servers are all the same case.
-function createFeed({ sessionId, store, transport }) {
+function createFeed(sessionId, transport, { store, waitToRead }) {
   let cursor = null;
   let newest = 0;
   const held = new Map();
@@ -19,9 +17,9 @@ function createFeed({ sessionId, store, transport }) {
   }
 
   async function fetchPage(upTo) {
-    // SQLite answers without yielding, and a long history must not keep other sockets waiting.
-    await nextTurn();
-    const events = await store.readEvents(sessionId, cursor, Math.min(upTo, cursor + PAGE_EVENTS));
+    const count = Math.min(upTo - cursor, PAGE_EVENTS);
+    await waitToRead(count);
+    const events = await store.readEvents(sessionId, cursor, cursor + count);
     if (events[0]?.seq !== cursor + 1) throw new Error(`Event ${cursor + 1} of session ${sessionId} is gone`);
     for (const event of events) held.set(event.seq, eventFrame(event));
   }

@@ -1,8 +1,8 @@
 const { WebSocketServer } = require('ws');
 const { bearerToken } = require('../middleware/signedIn');
 const { CLOSINGS } = require('./closings');
-const { createSendRounds } = require('./sendRounds');
-const { createSocketTransport } = require('./socketTransport');
+const { createRounds } = require('./rounds');
+const { SocketTransport } = require('./socketTransport');
 
 const SOCKET_PATH = /^\/sessions\/([^/?]+)\/socket(?:\?|$)/;
 const BEARER = 'bearer';
@@ -16,7 +16,7 @@ function offeredToken({ headers }) {
 }
 
 // Turns upgrade requests into connections of the hub.
-function openGateway({ httpServer, hub, signIns, sessions, limits, logger }) {
+function openGateway({ httpServer, hub, signIns, sessions, settings, limits, logger }) {
   const sockets = new WebSocketServer({
     noServer: true,
     clientTracking: false,
@@ -26,7 +26,11 @@ function openGateway({ httpServer, hub, signIns, sessions, limits, logger }) {
   });
   // Each open transport, with a promise of its end.
   const transports = new Map();
-  const holdForRound = createSendRounds(() => transports.size);
+  const rounds = createRounds({
+    countSockets: () => transports.size,
+    // Each trip to MySQL or Redis would wait for the sleep to end.
+    maySleep: !settings.databaseUrl && !settings.redisUrl,
+  });
   let isClosing = false;
 
   async function authorize(request, sessionId) {
@@ -42,10 +46,10 @@ function openGateway({ httpServer, hub, signIns, sessions, limits, logger }) {
   }
 
   function attach(ws, socket, access) {
-    const transport = createSocketTransport(ws, socket, holdForRound, limits);
-    const { receive, disconnect } = hub.connect(access, transport);
+    const transport = new SocketTransport({ ws, socket, rounds, limits });
+    const { connection, disconnect } = hub.connect(access, transport);
     ws.on('message', (data, isBinary) =>
-      isBinary ? transport.close(CLOSINGS.notText) : receive(data.toString()),
+      isBinary ? transport.close(CLOSINGS.notText) : connection.receive(data.toString()),
     );
     const ended = new Promise((resolve) => ws.once('close', resolve))
       .then(disconnect)

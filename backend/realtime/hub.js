@@ -1,7 +1,8 @@
 const { createChangeWriter } = require('./changeWriter');
 const { CLOSINGS } = require('./closings');
-const { createConnection } = require('./connection');
-const { createRoom } = require('./room');
+const { Connection } = require('./connection');
+const { createReadingTurns } = require('./readingTurns');
+const { Room } = require('./room');
 
 const RECHECK_TOPIC = 'recheck';
 const ROOMS_PER_AUDIT_STEP = 100;
@@ -19,6 +20,7 @@ function createHub({ store, bus, presence, limits, logger }) {
     strokeLimit: limits.strokesPerSession,
     gatherMs: () => Math.min(LONGEST_GATHER_MS, Math.floor(rooms.size / ROOMS_PER_GATHER_MS)),
   });
+  const shared = { store, writeChanges, waitToRead: createReadingTurns(), limits, logger };
 
   async function auditStep(some) {
     const connections = some.flatMap((room) => room.connections());
@@ -62,17 +64,18 @@ function createHub({ store, bus, presence, limits, logger }) {
     audit,
 
     // `access` is { sessionId, pairId, memberIds, userId, signInId }, already checked.
+    // The socket's frames go to `connection.receive`.
     connect(access, transport) {
       if (!rooms.has(access.sessionId))
-        rooms.set(access.sessionId, createRoom(access, { store, bus, presence }));
+        rooms.set(access.sessionId, new Room(access, { store, bus, presence }));
       const room = rooms.get(access.sessionId);
-      const connection = createConnection({ access, transport, room, store, writeChanges, limits, logger });
+      const connection = new Connection({ access, transport, room }, shared);
       const place = presence.place(access.userId, access.sessionId);
       room.add(connection);
       connection.start(admit(room, connection, place));
 
       return {
-        receive: connection.receive,
+        connection,
 
         // To be called once, when the transport has ended. Resolves when its last write has been shared.
         async disconnect() {

@@ -1,63 +1,109 @@
-const { WebSocket } = require('ws');
+const { Sender, WebSocket } = require('ws');
 
 const KIB = 1024;
+// Above this, a socket does not wait for its round.
+const ROUND_BYTES = 64 * KIB;
 // Above the first, stored events wait. Above the second, batches are dropped: the commit brings every point.
 const CONGESTED_BYTES = 256 * KIB;
 const SWAMPED_BYTES = 1024 * KIB;
 
+const TEXT_FRAME = { fin: true, opcode: 1 };
+
 // A WebSocket as the session logic sees it. `socket` is the TCP connection beneath it.
-function createSocketTransport(ws, socket, holdForRound, { silenceMs, stallMs }) {
-  let heardAt = Date.now();
-  let wasHeard = true;
-  let congestedSince = null;
+class SocketTransport {
+  #ws;
+  #socket;
+  #rounds;
+  #limits;
+  #unsent = null;
+  #unsentBytes = 0;
+  #isBackedUp = false;
+  #heardAt = Date.now();
+  #bytesHeard = 0;
+  #congestedSince = null;
 
-  socket.on('data', () => (wasHeard = true));
-  socket.on('drain', () => (congestedSince = null));
-
-  const isOpen = () => ws.readyState === WebSocket.OPEN;
-  const isCongested = () => socket.writableLength > CONGESTED_BYTES;
-
-  function send(text) {
-    if (!isOpen()) return;
-    holdForRound(socket);
-    ws.send(text);
+  constructor({ ws, socket, rounds, limits }) {
+    this.#ws = ws;
+    this.#socket = socket;
+    this.#rounds = rounds;
+    this.#limits = limits;
+    socket.on('drain', () => {
+      this.#isBackedUp = false;
+      this.#congestedSince = null;
+    });
   }
 
-  return {
-    isOpen,
-    isCongested,
-    send,
-    pause: () => ws.pause(),
-    resume: () => ws.isPaused && ws.resume(),
+  isOpen() {
+    return this.#ws.readyState === WebSocket.OPEN;
+  }
 
-    sendUnlessSwamped(text) {
-      if (socket.writableLength <= SWAMPED_BYTES) send(text);
-    },
+  #hasBacklogOver(bytes) {
+    return this.#isBackedUp && this.#socket.writableLength > bytes;
+  }
 
-    drained: () =>
-      new Promise((resolve) => {
-        function done() {
-          socket.off('drain', done).off('close', done);
-          resolve();
-        }
-        socket.on('drain', done).on('close', done);
-      }),
+  isCongested() {
+    return this.#hasBacklogOver(CONGESTED_BYTES);
+  }
 
-    close({ code, reason }) {
-      // A paused socket would never read the client's half of the goodbye.
-      ws.resume();
-      ws.close(code, reason);
-    },
+  send(text) {
+    const parts = Sender.frame(text, TEXT_FRAME);
+    if (this.#unsent) this.#unsent.push(...parts);
+    else this.#unsent = parts;
+    const isWaiting = this.#unsentBytes > 0;
+    this.#unsentBytes += text.length;
+    if (this.#unsentBytes > ROUND_BYTES) this.flush();
+    else if (!isWaiting) this.#rounds.add(this);
+  }
 
-    // Called several times in `silenceMs`. Drops a link that is half open, or whose reader has stopped.
-    checkPulse(now) {
-      if (wasHeard || ws.isPaused) heardAt = now;
-      congestedSince = isCongested() ? (congestedSince ?? now) : null;
-      if (now - heardAt >= silenceMs || now - (congestedSince ?? now) >= stallMs) ws.terminate();
-      else if (!wasHeard && isOpen()) ws.ping();
-      wasHeard = false;
-    },
-  };
+  sendUnlessSwamped(text) {
+    if (!this.#hasBacklogOver(SWAMPED_BYTES)) this.send(text);
+  }
+
+  // One buffer for all that waits: `ws.send` writes each frame in two pieces, which costs Node far more.
+  flush() {
+    const parts = this.#unsent;
+    this.#unsent = null;
+    this.#unsentBytes = 0;
+    if (parts && this.isOpen()) this.#isBackedUp = !this.#socket.write(Buffer.concat(parts));
+  }
+
+  pause() {
+    this.#ws.pause();
+  }
+
+  resume() {
+    if (this.#ws.isPaused) this.#ws.resume();
+  }
+
+  drained() {
+    const socket = this.#socket;
+    return new Promise((resolve) => {
+      function done() {
+        socket.off('drain', done).off('close', done);
+        resolve();
+      }
+      socket.on('drain', done).on('close', done);
+    });
+  }
+
+  close({ code, reason }) {
+    this.flush();
+    // A paused socket would never read the client's half of the goodbye.
+    this.#ws.resume();
+    this.#ws.close(code, reason);
+  }
+
+  // Called several times in `silenceMs`. Drops a link that is half open, or whose reader has stopped.
+  checkPulse(now) {
+    const { silenceMs, stallMs } = this.#limits;
+    const wasHeard = this.#socket.bytesRead > this.#bytesHeard;
+    this.#bytesHeard = this.#socket.bytesRead;
+    if (wasHeard || this.#ws.isPaused) this.#heardAt = now;
+    this.#congestedSince = this.isCongested() ? (this.#congestedSince ?? now) : null;
+    const isStalled = now - (this.#congestedSince ?? now) >= stallMs;
+    if (now - this.#heardAt >= silenceMs || isStalled) this.#ws.terminate();
+    else if (!wasHeard && this.isOpen()) this.#ws.ping();
+  }
 }
 
-module.exports = { createSocketTransport };
+module.exports = { SocketTransport };

@@ -1,5 +1,5 @@
 const { transact } = require('../config/database');
-const { strokeKey } = require('../realtime/changeRules');
+const { decideChanges, strokeKey } = require('../realtime/changeRules');
 
 // Locking a session's row is what makes servers take turns at its next seq.
 async function lockHeads(trx, changes) {
@@ -56,14 +56,15 @@ async function write(trx, events, heads) {
 }
 
 const createMysqlEvents = (db) => ({
-  append: (changes, decide) =>
+  append: (changes, strokeLimit) =>
     transact(db, async (trx) => {
       const locked = await lockHeads(trx, changes);
       const histories = await readHistories(trx, changes);
-      const { outcomes, events, heads } = decide({
+      const stored = {
         headOf: (sessionId) => locked.get(sessionId),
         historyOf: (sessionId, strokeId) => histories.get(strokeKey(sessionId, strokeId)),
-      });
+      };
+      const { outcomes, events, heads } = decideChanges(changes, stored, strokeLimit);
       if (events.length > 0) await write(trx, events, heads);
       return outcomes;
     }),

@@ -7,8 +7,9 @@ const { createSqliteEvents } = require('./sqliteEvents');
 
 // All that the realtime code asks of the database. testing/memoryStore.js answers the same calls.
 const createSessionStore = (db) => ({
-  // append(changes, decide) stores what `decide` makes of the changes, durably and as one, and gives
-  // its outcomes. readEvents(sessionId, after, upTo) gives the events between, in seq order.
+  // append(changes, strokeLimit) stores what changeRules makes of the changes, durably and as one, and gives
+  // their outcomes. readEvents(sessionId, after, upTo) gives the events between, in seq order.
+  // SQLite also has close(), which ends its writer's thread.
   ...(isMysql(db) ? createMysqlEvents(db) : createSqliteEvents(db)),
 
   // Sessions that are gone are left out.

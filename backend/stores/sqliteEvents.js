@@ -1,61 +1,44 @@
-// The hot path uses prepared statements on knex's own connection: its query builder costs a third more CPU.
-function prepare(sqlite) {
-  const head = sqlite.prepare(
-    'SELECT last_seq AS lastSeq, stroke_count AS strokeCount FROM sessions WHERE id = ?',
-  );
-  const ends = (order) =>
-    sqlite.prepare(
-      `SELECT seq, type, author_id AS authorId FROM stroke_events
-       WHERE session_id = ? AND stroke_id = ? ORDER BY seq ${order} LIMIT 1`,
-    );
-  const [first, last] = [ends('ASC'), ends('DESC')];
-  const insert = sqlite.prepare(
-    'INSERT INTO stroke_events (session_id, seq, type, stroke_id, author_id, stroke) VALUES (?, ?, ?, ?, ?, ?)',
-  );
-  const advance = sqlite.prepare(
-    'UPDATE sessions SET last_seq = ?, stroke_count = ?, updated_at = ? WHERE id = ?',
-  );
-  const page = sqlite.prepare(
-    `SELECT seq, type, stroke_id AS strokeId, stroke FROM stroke_events
-     WHERE session_id = ? AND seq > ? AND seq <= ? ORDER BY seq`,
-  );
+const { once } = require('node:events');
+const path = require('node:path');
+const { Worker } = require('node:worker_threads');
 
-  const stored = {
-    headOf: (sessionId) => head.get(sessionId),
-    historyOf(sessionId, strokeId) {
-      const commit = first.get(sessionId, strokeId);
-      return commit && { commit, latest: last.get(sessionId, strokeId) };
-    },
-  };
-
-  const append = sqlite.transaction((decide) => {
-    const { outcomes, events, heads } = decide(stored);
-    for (const { sessionId, seq, type, strokeId, authorId, stroke } of events) {
-      insert.run(sessionId, seq, type, strokeId, authorId, stroke);
-    }
-    for (const [id, { lastSeq, strokeCount }] of heads) advance.run(lastSeq, strokeCount, Date.now(), id);
-    return outcomes;
-  });
-
-  return { append: append.immediate, page };
-}
+// Prepared by hand, because knex's query builder costs a third more CPU. For the plus signs, see the writer.
+const PAGE = `SELECT seq, type, stroke_id AS strokeId, stroke FROM stroke_events
+  WHERE session_id = +? AND seq > +? AND seq <= +? ORDER BY seq`;
 
 function createSqliteEvents(db) {
-  const prepared = new WeakMap();
+  const pages = new WeakMap();
+  const writer = new Worker(path.join(__dirname, 'sqliteWriterThread.js'), {
+    workerData: { filename: db.client.config.connection.filename },
+    resourceLimits: { maxYoungGenerationSizeMb: 6 },
+  });
 
-  async function withStatements(use) {
+  async function withConnection(use) {
     const sqlite = await db.client.acquireConnection();
     try {
-      if (!prepared.has(sqlite)) prepared.set(sqlite, prepare(sqlite));
-      return use(prepared.get(sqlite));
+      return await use(sqlite);
     } finally {
       await db.client.releaseConnection(sqlite);
     }
   }
 
   return {
-    append: (_changes, decide) => withStatements(({ append }) => append(decide)),
-    readEvents: (sessionId, after, upTo) => withStatements(({ page }) => page.all(sessionId, after, upTo)),
+    // Holding knex's only connection keeps every other write from meeting a locked file.
+    append: (changes, strokeLimit) =>
+      withConnection(async () => {
+        writer.postMessage({ changes, strokeLimit, now: Date.now() });
+        const [{ outcomes, failure }] = await once(writer, 'message');
+        if (failure) throw Object.assign(new Error(), failure);
+        return outcomes;
+      }),
+
+    readEvents: (sessionId, after, upTo) =>
+      withConnection((sqlite) => {
+        if (!pages.has(sqlite)) pages.set(sqlite, sqlite.prepare(PAGE));
+        return pages.get(sqlite).all(sessionId, after, upTo);
+      }),
+
+    close: () => writer.terminate(),
   };
 }
 

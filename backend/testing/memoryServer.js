@@ -65,8 +65,8 @@ function createMemoryServer({ strokeLimit = LIMITS.strokesPerSession } = {}) {
     };
     transports.add(transport);
     const access = { sessionId, pairId: sessionId, memberIds, userId, signInId: userId };
-    const { receive, disconnect } = hub.connect(access, transport);
-    return { send: receive, close: () => transport.close({ code: 1000 }) };
+    const { connection, disconnect } = hub.connect(access, transport);
+    return { send: (text) => connection.receive(text), close: () => transport.close({ code: 1000 }) };
   }
 
   return {

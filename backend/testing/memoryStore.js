@@ -1,4 +1,5 @@
 const { randomUUID } = require('node:crypto');
+const { decideChanges } = require('../realtime/changeRules');
 
 const nextTurn = () => new Promise((resolve) => setImmediate(resolve));
 
@@ -25,9 +26,9 @@ function createMemoryStore(sessions, isRunning) {
   }
 
   return {
-    append: (_changes, decide) =>
+    append: (changes, strokeLimit) =>
       durably(() => {
-        const { outcomes, events } = decide(stored);
+        const { outcomes, events } = decideChanges(changes, stored, strokeLimit);
         for (const event of events) {
           const { events: log, histories } = sessions.get(event.sessionId);
           log.push(event);
