@@ -30,14 +30,21 @@ function drawScreen(Skia, canvas, renderer, { view, screen }) {
  */
 export function createFrameLoop(Skia, { drawing, renderer, camera, host, isTouched, afterFrame }) {
   let request = null;
+  let pause = null;
   let shown = [];
   let behindSince = null;
   let isReplaying = null;
-  // The first frame also sets the GPU up.
-  let hasJustShown = true;
+  let isShowPutOff = false;
+  let hasBegun = false;
 
   function requestFrame() {
     request ??= requestAnimationFrame(runFrame);
+  }
+
+  // The browser puts timers and replies behind frames that follow one another. This lets them in.
+  function requestFrameAfterPause() {
+    clearTimeout(pause);
+    pause = setTimeout(requestFrame);
   }
 
   const work = (milliseconds) => unlessOutOfMemory(() => renderer.work(milliseconds), host.onError);
@@ -58,42 +65,51 @@ export function createFrameLoop(Skia, { drawing, renderer, camera, host, isTouch
   }
 
   function runFrame() {
+    const startedAt = performance.now();
     request = null;
     if (!camera.screen) return;
+    // The first frame follows straight on the slow setting up of the GPU.
+    if (!hasBegun) {
+      hasBegun = true;
+      return requestFrameAfterPause();
+    }
     camera.advance();
     const liveStrokes = drawing.liveStrokes();
     renderer.setLiveStrokes(liveStrokes);
     const isMoving = liveStrokes.length > 0 || isTouched() || camera.isMoving();
-    // New ink is shown before any other painting, which can wait a frame.
-    const isInkWaiting = renderer.hasNewInk();
-    // A picture goes to the GPU in the frame after it is shown, and that is work too.
-    const hasMoreWork = isInkWaiting || work(isMoving || hasJustShown ? SLICE_MS.moving : SLICE_MS.still);
-    hasJustShown = false;
+    // Any other painting can wait a frame.
+    const isUrgent = isShowPutOff || renderer.hasNewInk() || renderer.isUncovering();
+    const hasMoreWork = isUrgent || work(isMoving ? SLICE_MS.moving : SLICE_MS.still);
 
     const livePoints = liveStrokes.reduce((sum, { points }) => sum + points.length, 0);
     const latest = [camera.view, livePoints, ...renderer.shown()];
-    // Sending a whole replayed page to the GPU is a frame's work by itself.
-    if (isReplaying && renderer.isCurrent()) requestFrame();
-    else if (isInkWaiting || latest.some((part, index) => part !== shown[index])) {
+    const hasChanged = isUrgent || latest.some((part, index) => part !== shown[index]);
+    // Sending fresh paint to the GPU is a frame's work by itself.
+    isShowPutOff = hasChanged && !isUrgent && !isMoving && performance.now() - startedAt > SLICE_MS.moving;
+    if (hasChanged && !isShowPutOff) {
       shown = latest;
-      hasJustShown = true;
       show(liveStrokes);
     }
 
     noteReplaying();
-    afterFrame({ isIdle: !hasMoreWork && !isMoving });
+    afterFrame({ isIdle: !hasMoreWork && !isMoving && !hasChanged });
+    if (hasChanged && !isMoving) requestFrameAfterPause();
     // A partner's line is played back by the clock, so it grows between their messages.
-    if (hasMoreWork || liveStrokes.length > 0) requestFrame();
+    else if (hasMoreWork || liveStrokes.length > 0) requestFrame();
   }
 
   return {
     requestFrame,
+    requestFrameAfterPause,
     /** Asks for a new picture of the screen. */
     invalidate() {
       shown = [];
       requestFrame();
     },
     catchUp: () => renderer.isCurrent() || work(SLICE_MS.still),
-    dispose: () => cancelAnimationFrame(request),
+    dispose() {
+      cancelAnimationFrame(request);
+      clearTimeout(pause);
+    },
   };
 }

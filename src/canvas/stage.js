@@ -52,7 +52,7 @@ export function createStage(Skia, { drawing, sketch, host }) {
     isTouched: touches.isActive,
     afterFrame({ isIdle }) {
       runWaitingFills();
-      if (isIdle && attempt(areas.prepare)) frames.requestFrame();
+      if (isIdle && attempt(areas.prepare)) frames.requestFrameAfterPause();
     },
   });
 

@@ -2,6 +2,7 @@ import { CANVAS_SIZE } from '@shared-drawing/protocol';
 import * as fc from 'fast-check';
 import { sampleStrokes } from '../../../test-support/sampleStrokes';
 import { startSkia } from '../../../test-support/skia';
+import { createBitmap } from '../bitmap';
 import { PAGE } from '../boxes';
 import { paintStroke } from '../brushes';
 import { createRenderer } from '../render/renderer';
@@ -225,4 +226,51 @@ test.each([5, 100, 300, 5000])('leaving after %i steps of work frees every bitma
 
   expect(made.length).toBeGreaterThan(0);
   expect(made.filter(({ ref }) => !ref.isDeleted())).toHaveLength(0);
+});
+
+describe('the saved picture', () => {
+  const SMALL_GRID = { left: 0, top: 0, scale: 1 / 64, width: 32, height: 32 };
+  const downThePage = strokeOf('pen', [
+    [1056, 0],
+    [1056, CANVAS_SIZE],
+  ]);
+
+  function blackPicture() {
+    const bitmap = createBitmap(Skia, 8, 8);
+    bitmap.canvas.clear(Skia.Color('black'));
+    const image = bitmap.snapshot();
+    bitmap.dispose();
+    return image;
+  }
+
+  // Draws a frame, and counts the rows in which the picture still hides the paper.
+  function coveredRows() {
+    const { width, height } = SMALL_GRID;
+    const pixels = screenOf(renderer, SMALL_GRID);
+    return Array.from({ length: height }, (_, y) => pixels.at(width / 4, y)).filter(([red]) => red === 0)
+      .length;
+  }
+
+  beforeEach(() => renderer.setStrokes([downThePage]));
+
+  test('stays until the strokes are painted, and then gives way in four frames', () => {
+    renderer.setPlaceholder(blackPicture());
+    expect([coveredRows(), coveredRows()]).toEqual([32, 32]);
+    renderer.work(Infinity);
+    expect([coveredRows(), coveredRows(), coveredRows(), coveredRows()]).toEqual([24, 16, 8, 0]);
+    expect(renderer.isUncovering()).toBe(false);
+  });
+
+  test('gives way at once if someone has begun to draw', () => {
+    renderer.setPlaceholder(blackPicture());
+    renderer.setLiveStrokes([{ ...downThePage, id: 'live' }]);
+    renderer.work(Infinity);
+    expect(coveredRows()).toBe(0);
+  });
+
+  test('is never shown if it loads after the strokes are painted', () => {
+    renderer.work(Infinity);
+    renderer.setPlaceholder(blackPicture());
+    expect(coveredRows()).toBe(0);
+  });
 });

@@ -27,7 +27,9 @@ export function createAreaFinder(Skia, { sketch, drawPaint, getStrokes }) {
       for (const x of PROBES) {
         yield;
         const spot = sketchSpotAt(x, y);
-        if (spot?.area.pixels > LARGE_AREA) yield* wholeRegionOf(spot);
+        if (!spot || spot.area.pixels <= LARGE_AREA) continue;
+        yield;
+        yield* wholeRegionOf(spot);
       }
     }
   }

@@ -31,6 +31,7 @@ export function createLiveInks(Skia) {
       }
     },
 
+    hasAny: () => inks.size > 0,
     hasNew: () => hasNew,
 
     /** Lets go of ended strokes that `painted` now shows, or that are not among `strokes` at all. */

@@ -1,10 +1,11 @@
 import { CANVAS_SIZE } from '@shared-drawing/protocol';
 import { createBitmap, PAPER } from '../bitmap';
 import { PAGE, toRect } from '../boxes';
-import { ClipOp, FilterMode, MipmapMode } from '../skiaEnums';
+import { ClipOp } from '../skiaEnums';
 import { createChore } from '../steps';
 import { createLiveInks } from './liveInks';
 import { createPagePaint } from './pagePaint';
+import { createPlaceholder } from './placeholder';
 import { createSketchLayer } from './sketchLayer';
 import { drawSharpest } from './tiles';
 import { createZoomedPaint } from './zoomedPaint';
@@ -17,9 +18,9 @@ export function createRenderer(Skia, { sketch }) {
   const page = createPagePaint(Skia);
   const zoomed = createZoomedPaint(Skia, () => page.layer.strokes);
   const inks = createLiveInks(Skia);
+  const placeholder = createPlaceholder();
   const lines = sketch ? createSketchLayer(Skia, sketch) : null;
   let strokes = page.layer.strokes;
-  let placeholder = null;
   let isAnyLive = false;
 
   const isCurrent = () => page.layer.strokes === strokes;
@@ -37,18 +38,8 @@ export function createRenderer(Skia, { sketch }) {
     zoomed.sharpChore,
   ].filter(Boolean);
 
-  function setPlaceholder(image) {
-    placeholder?.dispose();
-    placeholder = image;
-  }
-
-  function drawPlaceholder(canvas) {
-    const scale = CANVAS_SIZE / placeholder.width();
-    canvas.save();
-    canvas.scale(scale, scale);
-    canvas.drawImageOptions(placeholder, 0, 0, FilterMode.Linear, MipmapMode.None);
-    canvas.restore();
-  }
+  const isPainted = () => isCurrent() || page.layer.strokes.length > 0;
+  const isUncovering = () => placeholder.isShown() && isPainted();
 
   return {
     isCurrent,
@@ -63,7 +54,9 @@ export function createRenderer(Skia, { sketch }) {
     },
 
     /** Takes over an image of the page, to show until the first strokes are painted. */
-    setPlaceholder,
+    setPlaceholder: (image) => (isPainted() ? image?.dispose() : placeholder.set(image)),
+    /** Whether each `draw` now shows more of the paint in the placeholder's stead. */
+    isUncovering,
 
     /** The pixels in view, once the view has come to rest. */
     lookAt: (grid) => [zoomed, inks, lines].forEach((part) => part?.lookAt(grid)),
@@ -82,13 +75,13 @@ export function createRenderer(Skia, { sketch }) {
 
     /** Draws the page in canvas coordinates. `visible` is the box of it that is on screen. */
     draw(canvas, visible) {
-      if (isCurrent() || page.layer.strokes.length > 0) setPlaceholder(null);
+      // Ink that the page takes over must not vanish behind the placeholder.
+      if (isUncovering()) placeholder.giveWay({ atOnce: inks.hasAny() });
       inks.handOver(strokes, (zoomed.layer() ?? page.layer).strokes);
       canvas.save();
       canvas.clipRect(toRect(PAGE), ClipOp.Intersect, false);
       canvas.drawColor(Skia.Color(PAPER));
-      if (placeholder) drawPlaceholder(canvas);
-      drawSharpest(canvas, visible, page.layer.tiles, zoomed.layer()?.tiles);
+      placeholder.draw(canvas, () => drawSharpest(canvas, visible, page.layer.tiles, zoomed.layer()?.tiles));
       inks.draw(canvas, visible);
       lines?.draw(canvas, visible);
       canvas.restore();
@@ -115,8 +108,7 @@ export function createRenderer(Skia, { sketch }) {
 
     dispose() {
       pageChore.drop();
-      setPlaceholder(null);
-      [page, zoomed, inks, lines].forEach((part) => part?.dispose());
+      [placeholder, page, zoomed, inks, lines].forEach((part) => part?.dispose());
     },
   };
 }

@@ -110,6 +110,7 @@ export function createTiles(Skia, grid) {
       for (const index of dirty) {
         const rect = toRect(pixelsOfTile(index));
         fresh.set(index, scratch.snapshot({ ...rect, x: rect.x - span.left, y: rect.y - span.top }));
+        yield;
       }
       replace(fresh);
     } finally {

@@ -28,7 +28,8 @@ export function DrawingSurface({ ref, partnerName, ...props }) {
 
   return (
     <View testID="drawing-surface" style={styles.desk} onLayout={onLayout}>
-      <PictureView ref={pictureView} />
+      {/* Setting up the GPU is slow enough to be kept apart from mounting the screen. */}
+      {screen && <PictureView ref={pictureView} />}
       <TouchArea stage={stage} role="img" aria-label="Drawing canvas" accessible />
       {partnerName && screen ? <PartnerTag name={partnerName} tip={partnerTip} screen={screen} /> : null}
       {isReplaying && (
