@@ -25,8 +25,6 @@ async function saveAndOpenGallery(artist) {
   await artist.press('Gallery', 'tab');
 }
 
-const artworkCards = (person) => person.page.getByRole('button', { name: /^Drawing, / });
-
 async function createInvitation(host) {
   await host.press('Invite');
   return host.page.getByTestId('invitation-code').textContent();
@@ -51,7 +49,7 @@ test('2. Solo offline', async () => {
   await artist.goOffline();
   for (const y of [500, 1000, 1500]) await artist.touch.stroke(row(y));
   await saveAndOpenGallery(artist);
-  await artworkCards(artist).tap();
+  await artist.drawingCards().tap();
   await artist.press('Continue editing');
   await expectRows(artist, [500, 750, 1000, 1500], [true, false, true, true]);
 });
@@ -211,7 +209,7 @@ test('10. Shared coloring', async () => {
 test('11. Export', async () => {
   const artist = await startSoloDrawing([1000]);
   await saveAndOpenGallery(artist);
-  await artworkCards(artist).tap();
+  await artist.drawingCards().tap();
   const [download] = await Promise.all([
     artist.page.waitForEvent('download', { timeout: 120_000 }),
     artist.page.getByRole('button', { name: /4×/ }).tap(),
@@ -231,7 +229,7 @@ test('11. Export', async () => {
 test('12. Delete', async () => {
   const artist = await startSoloDrawing([1000]);
   await saveAndOpenGallery(artist);
-  await artworkCards(artist).tap();
+  await artist.drawingCards().tap();
   await artist.press('Delete');
   await artist.page
     .getByRole('dialog')
@@ -241,5 +239,5 @@ test('12. Delete', async () => {
 
   await artist.reload();
   await artist.text('No artworks yet').waitFor();
-  expect(await artworkCards(artist).count()).toBe(0);
+  expect(await artist.drawingCards().count()).toBe(0);
 });

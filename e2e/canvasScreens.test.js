@@ -4,8 +4,6 @@ const { expectPicture, expectRows, expectSamePicture, row } = require('./support
 
 const world = setUpWorld();
 
-const artworkCards = (person) => person.page.getByRole('button', { name: /^Drawing, / });
-
 async function openSolo() {
   const artist = await world.person({ path: '/draw' });
   await artist.button('Save').waitFor();
@@ -35,7 +33,7 @@ describe('no stroke is lost', () => {
     await artist.touch.stroke(row(1500));
 
     await artist.open('/gallery');
-    await artworkCards(artist).tap();
+    await artist.drawingCards().tap();
     await artist.press('Continue editing');
     await expectRows(artist, [500, 1000, 1500], [true, false, true]);
     expect(await artist.page.evaluate(() => Object.keys(localStorage).join())).not.toContain('queue:');
@@ -71,8 +69,8 @@ describe('no stroke is lost', () => {
     await ann.page.waitForURL(/artworkId/);
     await expectRows(ann, [500, 1000], [true, true]);
     await ann.press('Back');
-    await artworkCards(ann).waitFor();
-    expect(await artworkCards(ann).count()).toBe(1);
+    await ann.drawingCards().waitFor();
+    expect(await ann.drawingCards().count()).toBe(1);
   });
 
   test('a canvas that the partner drew and left while I was away comes to my gallery', async () => {
@@ -89,7 +87,7 @@ describe('no stroke is lost', () => {
     await ben.text('Online').waitFor();
     await ben.press('Back');
     await ben.press('Gallery', 'tab');
-    await artworkCards(ben).tap();
+    await ben.drawingCards().tap();
     await ben.press('Continue editing');
     await expectRows(ben, [1000], [true]);
     await ben.press('Join');
@@ -114,7 +112,7 @@ describe('no stroke is lost', () => {
     await ann.press('Back');
     await ann.press('Gallery', 'tab');
     await ann.press('Solo', 'radio');
-    await artworkCards(ann).tap();
+    await ann.drawingCards().tap();
     await ann.press('Continue editing');
     await expectRows(ann, [1500], [true]);
   });

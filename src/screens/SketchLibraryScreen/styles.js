@@ -7,14 +7,6 @@ export const styles = StyleSheet.create({
   grid: { paddingTop: 0 },
   card: { flexGrow: 1 },
   picture: { aspectRatio: 1, backgroundColor: colors.card },
-  caption: {
-    gap: 2,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.hairline,
-  },
-  title: { ...type.label, fontWeight: '700' },
   preview: {
     width: '85%',
     alignSelf: 'center',

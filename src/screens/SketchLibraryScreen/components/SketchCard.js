@@ -1,6 +1,5 @@
-import { Text, View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { type } from '../../../constants/theme';
+import { CardCaption } from '../../../components/CardCaption';
 import { styles } from '../styles';
 import { SketchPicture } from './SketchPicture';
 
@@ -11,12 +10,7 @@ export function SketchCard({ sketch, onPress }) {
   return (
     <Card testID="sketch-card" label={`${sketch.title}, ${level}`} onPress={onPress} style={styles.card}>
       <SketchPicture sketch={sketch} />
-      <View style={styles.caption}>
-        <Text numberOfLines={2} style={styles.title}>
-          {sketch.title}
-        </Text>
-        <Text style={type.caption}>{level}</Text>
-      </View>
+      <CardCaption title={sketch.title} titleLines={2} detail={level} />
     </Card>
   );
 }
