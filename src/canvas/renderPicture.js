@@ -2,6 +2,7 @@ import { CANVAS_SIZE } from '@shared-drawing/protocol';
 import { createBitmap, PAPER, TRANSPARENT } from './bitmap';
 import { overlaps } from './boxes';
 import { paintStrokesInSteps } from './brushes';
+import { withoutReplacedFills } from './fill';
 import { createPngSheet } from './pngSheet';
 import { recordSketch } from './render/sketchLayer';
 import { BlendMode } from './skiaEnums';
@@ -24,7 +25,8 @@ function* paintBlock(Skia, canvas, { strokes, lines, scale, side, x, y }) {
   canvas.drawColor(Skia.Color(PAPER), BlendMode.DstOver);
 }
 
-function* pasteBlocks(Skia, sheet, { strokes, sketch, size }) {
+function* pasteBlocks(Skia, sheet, { strokes: all, sketch, size }) {
+  const strokes = withoutReplacedFills(all);
   const side = Math.min(size, BLOCK);
   const scale = size / CANVAS_SIZE;
   let block, lines;

@@ -1,8 +1,9 @@
 import { CANVAS_SIZE } from '@shared-drawing/protocol';
 import { createChore, finish } from '../steps';
 import { coverSoftEdge } from './coverSoftEdge';
-import { STRIDE, WALL, WHOLE_PAGE, blankGrid, indexAt, readGrid } from './grid';
-import { isSameRegion, regionFrom } from './region';
+import { findFillAt, isAreaOf } from './earlierFill';
+import { STRIDE, WALL, WHOLE_PAGE, blankGrid, columnAt, indexAt, readGrid, rowAt } from './grid';
+import { bleeds, isSameRegion, regionFrom } from './region';
 import { TOLERANCE, searchArea } from './searchArea';
 import { createSketchAreas, readLinesInSteps } from './sketchAreas';
 import { traceOutlines } from './traceOutlines';
@@ -47,11 +48,14 @@ export function createAreaFinder(Skia, { sketch, drawPaint, getStrokes }) {
     const isBarePaper = oldColor >>> 24 <= TOLERANCE;
     const { runs, rim } = searchArea(grid, start);
     yield;
+    const tap = { x: columnAt(pageIndex), y: rowAt(pageIndex), color: oldColor };
+    const earlier = isBarePaper ? null : findFillAt(tap, getStrokes());
+    // With the same region, this fill takes the earlier one's place behind the lines.
+    if (earlier && bleeds(earlier.region) && isAreaOf(earlier, { grid, band, runs, rim }))
+      return earlier.region;
     const bleed = isBarePaper && rim.some((at) => grid[at] !== WALL);
     const runStarts = runs.filter((_, i) => i % 2 === 0);
-    const softEdge = isBarePaper
-      ? []
-      : coverSoftEdge({ grid, band, rim }, { oldColor, start, strokes: getStrokes() });
+    const softEdge = isBarePaper ? [] : coverSoftEdge({ grid, band, rim }, { oldColor, earlier });
     const underLines = sketch ? sketchAreas.reachUnderLines(grid, band, rim) : [];
     yield;
     const borders = traceOutlines(grid, runStarts.concat(softEdge, underLines), band.top);

@@ -1,5 +1,5 @@
-import { FOUND, STEPS, WALL, columnAt, hexOf, isFound, rowAt, shownChannel } from './grid';
-import { bleeds, pixelTest } from './region';
+import { FOUND, STEPS, WALL, columnAt, isFound, rowAt, shownChannel } from './grid';
+import { bleeds } from './region';
 import { TOLERANCE } from './searchArea';
 
 const isPixel = (value) => value <= 0 || value > WALL;
@@ -24,24 +24,11 @@ function isEdgeOfSolid(grid, at, step, oldColor) {
   return liesBetween(edge, oldColor, beyond) && liesBetween(next, oldColor, beyond);
 }
 
-// A refill ends in a hard edge with none of its colour beyond. Were that edge covered too, every change
-// of colour would wear a line thinner.
-function reachOf(oldColor, tap, strokes) {
-  const hex = hexOf(oldColor);
-  for (let i = strokes.length - 1; i >= 0; i--) {
-    const { tool, color, region } = strokes[i];
-    if (tool !== 'fill' || color.toLowerCase() !== hex) continue;
-    const holds = pixelTest(region);
-    if (holds(tap.x, tap.y)) return bleeds(region) ? null : holds;
-  }
-  return null;
-}
-
 /**
  * Adds to a found area the pixels around it in which its old colour is mixed with a neighbour's. They
  * would stay as a fringe, since paint cannot be slid under them as it can on bare paper. Gives those added.
  */
-export function coverSoftEdge({ grid, band, rim }, { oldColor, start, strokes }) {
+export function coverSoftEdge({ grid, band, rim }, { oldColor, earlier }) {
   const edge = [];
   for (const at of rim) {
     if (grid[at] === WALL) continue;
@@ -53,9 +40,12 @@ export function coverSoftEdge({ grid, band, rim }, { oldColor, start, strokes })
       if (isEdgeOfSolid(grid, inner + diagonal, diagonal, oldColor)) edge.push(inner + diagonal);
     }
   }
-  const holds =
-    edge.length > 0 && reachOf(oldColor, { x: columnAt(start), y: rowAt(start) + band.top }, strokes);
-  const added = holds ? edge.filter((at) => holds(columnAt(at), rowAt(at) + band.top)) : edge;
+  // A refill ends in a hard edge with none of its colour beyond. Were that edge covered too, every change
+  // of colour would wear a line thinner.
+  const hasHardEdge = earlier && !bleeds(earlier.region);
+  const added = hasHardEdge
+    ? edge.filter((at) => earlier.spanEndAt(columnAt(at), rowAt(at) + band.top))
+    : edge;
   for (const at of added) grid[at] = FOUND;
   return added;
 }

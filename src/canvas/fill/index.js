@@ -1,3 +1,4 @@
 export { createAreaFinder } from './areaFinder';
 export { clipToRegion, paintFill } from './paintRegion';
 export { regionBounds } from './region';
+export { withoutReplacedFills } from './replacedFills';

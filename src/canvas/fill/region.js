@@ -95,14 +95,22 @@ export function regionBounds(region) {
   };
 }
 
-/** Gives `holds(x, y)`: whether the centre of a pixel is inside a region. */
-export function pixelTest(region) {
-  const crossingsByRow = new Map();
+/**
+ * Gives `spanEndAt(x, y)`: for a pixel whose centre is in the region, the first column to its right that
+ * is not; for any other, 0.
+ */
+export function spanFinder(region) {
+  const crossingsByRow = [];
   forEachSide(region, (x, y, dx, dy) => {
     for (let row = Math.min(y, y + dy) >> 1; 2 * row + 1 < Math.max(y, y + dy); row++) {
-      if (!crossingsByRow.has(row)) crossingsByRow.set(row, []);
-      crossingsByRow.get(row).push(x + ((2 * row + 1 - y) * dx) / dy);
+      (crossingsByRow[row] ??= []).push(x + ((2 * row + 1 - y) * dx) / dy);
     }
   });
-  return (x, y) => (crossingsByRow.get(y) ?? []).filter((crossing) => crossing > 2 * x + 1).length % 2 === 1;
+  crossingsByRow.forEach((crossings) => crossings.sort((a, b) => a - b));
+  return (x, y) => {
+    const crossings = crossingsByRow[y] ?? [];
+    let passed = 0;
+    while (passed < crossings.length && crossings[passed] <= 2 * x + 1) passed++;
+    return (crossings.length - passed) % 2 === 1 ? Math.ceil((crossings[passed] - 1) / 2) : 0;
+  };
 }

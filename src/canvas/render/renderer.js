@@ -1,6 +1,7 @@
 import { CANVAS_SIZE } from '@shared-drawing/protocol';
 import { createBitmap, PAPER } from '../bitmap';
 import { PAGE, toRect } from '../boxes';
+import { withoutReplacedFills } from '../fill';
 import { ClipOp } from '../skiaEnums';
 import { createChore } from '../steps';
 import { createLiveInks } from './liveInks';
@@ -21,6 +22,7 @@ export function createRenderer(Skia, { sketch }) {
   const placeholder = createPlaceholder();
   const lines = sketch ? createSketchLayer(Skia, sketch) : null;
   let strokes = page.layer.strokes;
+  let given = strokes;
   let isAnyLive = false;
 
   const isCurrent = () => page.layer.strokes === strokes;
@@ -46,7 +48,8 @@ export function createRenderer(Skia, { sketch }) {
     /** Whether a stroke has begun since the last `draw`. */
     hasNewInk: inks.hasNew,
     setStrokes(latest) {
-      strokes = latest;
+      if (latest !== given) strokes = withoutReplacedFills(latest);
+      given = latest;
     },
     setLiveStrokes(liveStrokes) {
       isAnyLive = liveStrokes.length > 0;

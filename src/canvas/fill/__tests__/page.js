@@ -1,6 +1,6 @@
 import { CANVAS_SIZE } from '@shared-drawing/protocol';
-import { createAreaFinder } from '..';
-import { PAPER, createBitmap } from '../../bitmap';
+import { createAreaFinder, withoutReplacedFills } from '..';
+import { PAPER, TRANSPARENT, createBitmap } from '../../bitmap';
 import { paintStroke } from '../../brushes';
 import { drawSketchLines } from '../../sketchLines';
 import { AlphaType, BlendMode, ColorType } from '../../skiaEnums';
@@ -26,7 +26,7 @@ export function photograph(Skia, { strokes, sketch }, { left, top, size, zoom = 
   const { canvas, dispose } = createBitmap(Skia, side, side);
   canvas.scale(zoom, zoom);
   canvas.translate(-left, -top);
-  strokes.forEach((stroke) => paintStroke(Skia, canvas, stroke));
+  withoutReplacedFills(strokes).forEach((stroke) => paintStroke(Skia, canvas, stroke));
   if (sketch) drawSketchLines(Skia, canvas, sketch);
   canvas.drawColor(Skia.Color(PAPER), BlendMode.DstOver);
   const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
@@ -58,6 +58,7 @@ export function photograph(Skia, { strokes, sketch }, { left, top, size, zoom = 
 export function openPage(Skia, sketch) {
   const strokes = [];
   const paint = createBitmap(Skia, CANVAS_SIZE, CANVAS_SIZE);
+  let paintedCount = 0;
   const areas = createAreaFinder(Skia, {
     sketch,
     getStrokes: () => strokes,
@@ -79,7 +80,11 @@ export function openPage(Skia, sketch) {
       ...brush,
     };
     strokes.push(stroke);
-    paintStroke(Skia, paint.canvas, stroke);
+    const shown = withoutReplacedFills(strokes);
+    const kept = shown.length > paintedCount ? paintedCount : 0;
+    if (kept === 0) paint.canvas.clear(TRANSPARENT);
+    shown.slice(kept).forEach((each) => paintStroke(Skia, paint.canvas, each));
+    paintedCount = shown.length;
     return stroke;
   }
 
