@@ -1,7 +1,7 @@
 const { once } = require('node:events');
 const http = require('node:http');
 const { createApp } = require('./app');
-const { connectDatabase, migrate } = require('./config/database');
+const { connectDatabase, dropSilentConnections, migrate } = require('./config/database');
 const { connectRedis } = require('./config/redis');
 const { openGateway } = require('./realtime/gateway');
 const { createHub } = require('./realtime/hub');
@@ -42,6 +42,7 @@ async function startServer(config) {
   const { settings, limits, logger } = config;
   const db = connectDatabase(settings, logger);
   await migrate(db);
+  dropSilentConnections(db, limits.databaseSilenceMs);
   const store = createSessionStore(db);
   const { redis, clients, bus, presence } = await joinOtherServers(config);
   const hub = createHub({ store, bus, presence, limits, logger });

@@ -64,6 +64,21 @@ function connectDatabase({ databaseUrl, dataDir }, logger) {
   });
 }
 
+// A MySQL host that vanishes with its connections open would hold every write for as long as TCP keeps trying.
+function dropSilentConnections(db, silenceMs) {
+  if (!isMysql(db)) return;
+  function drop() {
+    this.destroy(new Error('The database did not answer in time'));
+  }
+  db.client.pool.on('acquireSuccess', (_id, { stream }) => stream.setTimeout(silenceMs, drop));
+  db.client.pool.on('release', ({ stream }) => stream.setTimeout(0, drop));
+}
+
+// For a transaction that may rightly be silent for long, as when it deletes years of strokes.
+async function waitPatiently(trx) {
+  if (isMysql(trx)) (await trx.client.acquireConnection()).stream.setTimeout(0);
+}
+
 const LOST_A_RACE = ['ER_LOCK_DEADLOCK', 'ER_DUP_ENTRY'];
 
 // MySQL settles some races by failing one side, which then succeeds when run again.
@@ -80,4 +95,12 @@ async function transact(db, work) {
 const isDatabaseOutage = (error) =>
   error.fatal === true || error.name === 'KnexTimeoutError' || error.code === 'ECONNREFUSED';
 
-module.exports = { connectDatabase, migrate, transact, isMysql, isDatabaseOutage };
+module.exports = {
+  connectDatabase,
+  migrate,
+  dropSilentConnections,
+  transact,
+  waitPatiently,
+  isMysql,
+  isDatabaseOutage,
+};

@@ -36,6 +36,7 @@ const SERVER_LIMITS = {
   bytesPerCountedFrame: 16 * KIB,
   silenceMs: 15 * SECOND,
   stallMs: 20 * SECOND,
+  databaseSilenceMs: 10 * SECOND,
 
   onlineAfterCallMs: 20 * SECOND,
   auditEveryMs: 5 * SECOND,

@@ -1,5 +1,5 @@
 const { randomUUID } = require('node:crypto');
-const { transact } = require('../config/database');
+const { transact, waitPatiently } = require('../config/database');
 const { toUser } = require('../stores/records');
 const { Refusal } = require('../utils/refusal');
 
@@ -37,6 +37,7 @@ const createAccounts = ({ db, hub }) => ({
     await transact(db, async (trx) => {
       const { email } = await lockUsers(trx, userId);
       await trx('sign_in_codes').where({ email }).delete();
+      await waitPatiently(trx);
       // Foreign keys take the sign-ins, invitations and pairs, and with those the sessions, strokes and chat.
       await trx('users').where('id', userId).delete();
     });

@@ -1,5 +1,5 @@
 const { randomUUID } = require('node:crypto');
-const { transact } = require('../config/database');
+const { transact, waitPatiently } = require('../config/database');
 const { isoTime, toSession } = require('../stores/records');
 const { Refusal } = require('../utils/refusal');
 
@@ -84,7 +84,10 @@ function createPairs({ db, hub, presence, limits }) {
     },
 
     async remove(pairId, userId) {
-      const removed = await transact(db, (trx) => pairsOf(trx, userId).where('id', pairId).delete());
+      const removed = await transact(db, async (trx) => {
+        await waitPatiently(trx);
+        return pairsOf(trx, userId).where('id', pairId).delete();
+      });
       if (removed === 0) throw new Refusal('not_found');
       await hub.recheck({ pairId });
     },

@@ -58,6 +58,16 @@ describe('with partners drawing on two servers, nothing is lost to', () => {
     }),
   );
 
+  test('a database that hangs, which the servers give up on and report', () =>
+    expectNothingLost(servers, async () => {
+      const { ann } = await sitDown(...servers);
+      daemons.mariaDb.freeze();
+      const meanwhile = await Promise.all([ann.commit(), ...servers.map(health)]).finally(
+        daemons.mariaDb.thaw,
+      );
+      expect(meanwhile).toEqual([{ ok: false, closed: 1011 }, ...Array(2).fill(refusal(503, 'unavailable'))]);
+    }));
+
   test('a write that keeps failing', async () => {
     const { host, sessionId } = await signUpPair(servers[0]);
     const db = connectDatabase({ databaseUrl }, console);
