@@ -1,3 +1,4 @@
+import { overlaps } from '../boxes';
 import { WALL, columnAt, hexOf, rowAt } from './grid';
 import { regionBounds, spanFinder } from './region';
 
@@ -6,11 +7,11 @@ const NEIGHBORS = [-1, 0, 1].flatMap((dx) => [-1, 0, 1].map((dy) => [dx, dy]));
 /** The fill that gave the pixel at `x, y` its colour, as `{region, spanEndAt}`, or null. */
 export function findFillAt({ x, y, color }, strokes) {
   const hex = hexOf(color);
+  const pixel = { left: x, top: y, right: x + 1, bottom: y + 1 };
   for (let i = strokes.length - 1; i >= 0; i--) {
     const { tool, color: filled, region } = strokes[i];
     if (tool !== 'fill' || filled.toLowerCase() !== hex) continue;
-    const { left, top, right, bottom } = regionBounds(region);
-    if (x < left || x > right || y < top || y > bottom) continue;
+    if (!overlaps(regionBounds(region), pixel)) continue;
     const spanEndAt = spanFinder(region);
     if (spanEndAt(x, y)) return { region, spanEndAt };
   }

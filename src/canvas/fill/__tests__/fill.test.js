@@ -1,7 +1,7 @@
 import { CANVAS_SIZE, LIMITS } from '@shared-drawing/protocol';
 import { createAreaFinder } from '..';
 import { startSkia } from '../../../../test-support/skia';
-import { WHOLE, circle, openPage, through } from './page';
+import { AROUND_RING, WHOLE, circle, openPage, through } from './page';
 
 const RED = '#FF0000';
 const CYAN = '#00FFFF';
@@ -10,7 +10,6 @@ const BLACK = '#000000';
 const WHITE = '#FFFFFF';
 
 const RING = circle(300, 300, 84);
-const AROUND_RING = { left: 190, top: 190, size: 220 };
 const fromCentre = (x, y) => ((x - 300) ** 2 + (y - 300) ** 2) ** 0.5;
 
 // Red and black have no green, and cyan and black no red, so more than a trace of it is something else.

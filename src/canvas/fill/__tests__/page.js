@@ -1,11 +1,15 @@
 import { CANVAS_SIZE } from '@shared-drawing/protocol';
 import { createAreaFinder, withoutReplacedFills } from '..';
-import { PAPER, TRANSPARENT, createBitmap } from '../../bitmap';
+import { PAPER, createBitmap } from '../../bitmap';
 import { paintStroke } from '../../brushes';
+import { PAGE_GRID } from '../../render/pagePaint';
+import { createPaintLayer } from '../../render/paintLayer';
 import { drawSketchLines } from '../../sketchLines';
 import { AlphaType, BlendMode, ColorType } from '../../skiaEnums';
+import { finish } from '../../steps';
 
 export const WHOLE = { left: 0, top: 0, size: CANVAS_SIZE };
+export const AROUND_RING = { left: 190, top: 190, size: 220 };
 
 export const circle = (x, y, radius) =>
   Array.from({ length: 123 }, (_, i) => [
@@ -57,16 +61,11 @@ export function photograph(Skia, { strokes, sketch }, { left, top, size, zoom = 
 /** A page to draw and fill on with the app's own brushes. */
 export function openPage(Skia, sketch) {
   const strokes = [];
-  const paint = createBitmap(Skia, CANVAS_SIZE, CANVAS_SIZE);
-  let paintedCount = 0;
+  const paint = createPaintLayer(Skia, PAGE_GRID);
   const areas = createAreaFinder(Skia, {
     sketch,
     getStrokes: () => strokes,
-    drawPaint(canvas) {
-      const image = paint.snapshot();
-      canvas.drawImage(image, 0, 0);
-      image.dispose();
-    },
+    drawPaint: paint.tiles.copyTo,
   });
 
   function draw(path, brush) {
@@ -80,11 +79,7 @@ export function openPage(Skia, sketch) {
       ...brush,
     };
     strokes.push(stroke);
-    const shown = withoutReplacedFills(strokes);
-    const kept = shown.length > paintedCount ? paintedCount : 0;
-    if (kept === 0) paint.canvas.clear(TRANSPARENT);
-    shown.slice(kept).forEach((each) => paintStroke(Skia, paint.canvas, each));
-    paintedCount = shown.length;
+    finish(paint.update(withoutReplacedFills([...strokes])));
     return stroke;
   }
 
@@ -94,6 +89,6 @@ export function openPage(Skia, sketch) {
     draw,
     fill: (x, y, color) => draw([[x, y]], { tool: 'fill', color, region: areas.fillRegionAt(x, y) }),
     look: (square) => photograph(Skia, { strokes, sketch }, square),
-    dispose: paint.dispose,
+    dispose: paint.tiles.dispose,
   };
 }

@@ -4,13 +4,12 @@ import { startSkia } from '../../../../test-support/skia';
 import { countDifferences, pixelsOf } from '../../__tests__/pixels';
 import { createRenderer } from '../../render/renderer';
 import { renderPng } from '../../renderPicture';
-import { circle, openPage, through } from './page';
+import { AROUND_RING, circle, openPage, through } from './page';
 
 const RED = '#E74C3C';
 const BLUE = '#3498DB';
 const YELLOW = '#FFD93D';
 const BLACK = '#000000';
-const AROUND_RING = { left: 190, top: 190, size: 220 };
 
 let Skia;
 let page;

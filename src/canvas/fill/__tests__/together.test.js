@@ -1,12 +1,11 @@
 import { createMemoryServer } from '../../../../backend/testing/memoryServer';
 import { startSkia } from '../../../../test-support/skia';
 import { createDevice } from '../../../sync/__tests__/simulatedDevice';
-import { circle, openPage, photograph } from './page';
+import { AROUND_RING, circle, openPage, photograph } from './page';
 
 const RED = '#FF0000';
 const BLUE = '#0000FF';
 const WHITE = '#FFFFFF';
-const AROUND_RING = { left: 190, top: 190, size: 220 };
 
 const settle = () => jest.advanceTimersByTimeAsync(60_000);
 
