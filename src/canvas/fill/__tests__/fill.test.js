@@ -110,6 +110,14 @@ describe('on a blank canvas', () => {
       expect(fringe()).toBe(0);
     });
 
+    test('inside an outline, around a dot drawn since the fill', () => {
+      page.draw(RING);
+      page.fill(300, 300, RED);
+      page.draw([[300, 340]], { size: 20 });
+      page.fill(300, 300, CYAN);
+      expect(fringe()).toBe(0);
+    });
+
     test('inside an outline drawn over that colour', () => {
       page.fill(300, 300, BLUE);
       page.fill(300, 300, RED);
